@@ -1,0 +1,41 @@
+import type { Language } from '@/lib/text/language';
+import { BOOKS, getBook, PSALMS } from './books';
+
+/** `book.chapter.verse` in KJV numbering, the pivot between translations. John 3:16 is `43.3.16`. */
+export type Ref = string;
+
+/** A book, chapter and verse number, in KJV numbering or in a translation's own. */
+export interface VerseAddress {
+  book: number;
+  chapter: number;
+  verse: number;
+}
+
+const REF_PATTERN = /^([1-9]\d?)\.(0|[1-9]\d{0,2})\.(0|[1-9]\d{0,2})$/;
+const SINGLE_PSALM_NAMES: Record<Language, string> = { en: 'Psalm', es: 'Salmo', fr: 'Psaume' };
+
+export function formatRef({ book, chapter, verse }: VerseAddress): Ref {
+  return `${book}.${chapter}.${verse}`;
+}
+
+/** Checks the syntax and the book number of `ref`, but not that the verse exists. */
+export function parseRef(ref: string): VerseAddress | undefined {
+  const match = REF_PATTERN.exec(ref);
+  if (!match) return undefined;
+  const address = { book: Number(match[1]), chapter: Number(match[2]), verse: Number(match[3]) };
+  return address.book <= BOOKS.length ? address : undefined;
+}
+
+/** Returns a label such as "Psalm 23". */
+export function formatChapterLabel(
+  { book, chapter }: Pick<VerseAddress, 'book' | 'chapter'>,
+  language: Language
+): string {
+  const bookName = book === PSALMS ? SINGLE_PSALM_NAMES[language] : getBook(book)[language];
+  return `${bookName} ${chapter}`;
+}
+
+/** Returns a label such as "Psalm 23:1". */
+export function formatVerseLabel(address: VerseAddress, language: Language): string {
+  return `${formatChapterLabel(address, language)}:${address.verse}`;
+}
