@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { createMember } from '@/dev/server/create-member';
+import { createTemporaryDatabase } from '@/dev/server/dev-databases';
+import { startLocalServer } from '@/dev/server/local-server';
+import { createSession } from '@/server/auth/sessions';
+
+/** An HTTP client whose calls resolve to `{status, headers, body}` for any status. */
+export function createTestClient(baseUrl, token?) {
+  async function sendRequest(method, path, body?, headers = {}) {
+    const response = await fetch(baseUrl + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: JSON.stringify(body),
+    });
+    const text = await response.text();
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: text ? JSON.parse(text) : undefined,
+    };
+  }
+  return {
+    token,
+    sendRequest,
+    get: (path, headers?) => sendRequest('GET', path, undefined, headers),
+    post: (path, body?, headers?) => sendRequest('POST', path, body, headers),
+    put: (path, body?) => sendRequest('PUT', path, body),
+    patch: (path, body?) => sendRequest('PATCH', path, body),
+    delete: (path) => sendRequest('DELETE', path),
+  };
+}
+
+export function createUniqueEmail() {
+  return `${randomUUID()}@example.org`;
+}
+
+/**
+ * Starts the real server on a free port, in a database of its own. With `options.databaseUrl` it
+ * starts a further instance on an existing database. Other options go to `startLocalServer`.
+ */
+export async function startTestServer(options = {}) {
+  const ownDatabase = options.databaseUrl ? undefined : await createTemporaryDatabase();
+  const databaseUrl = options.databaseUrl ?? ownDatabase.url;
+  const sentMails = [];
+  const { server, context, url } = await startLocalServer({
+    mailer: { sendMail: async (mail) => void sentMails.push(mail) },
+    ...options,
+    databaseUrl,
+  });
+  const { database } = context;
+
+  return {
+    url,
+    databaseUrl,
+    server,
+    context,
+    database,
+    sentMails,
+    anonymous: createTestClient(url),
+    getLastCode: (email) => sentMails.findLast((mail) => mail.to === email)?.text.match(/\d{6}/)[0],
+    /** Returns a signed-in client with its `account`. Options go to `createMember`. */
+    async signInMember(memberOptions = {}) {
+      const account = await createMember(database, {
+        email: createUniqueEmail(),
+        ...memberOptions,
+      });
+      return { account, ...createTestClient(url, await createSession(database, account.id)) };
+    },
+    async stop() {
+      await server.close();
+      await ownDatabase?.drop();
+    },
+  };
+}

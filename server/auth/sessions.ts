@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { ACCOUNT_COLUMNS, type Account, accountSchema } from '@/server/account/account';
+import type { Database } from '@/server/database/database';
+import { NOW } from '@/server/database/time';
+import { hashText } from './hash';
+
+const TOKEN_BYTES = 32;
+const IDLE_EXPIRY = sql<string>`now() + interval '90 days'`;
+// The expiry moves at most once a day, so that reads do not write.
+const IS_RENEWAL_DUE = sql<boolean>`session.expires_at < now() + interval '89 days'`;
+
+export const signInResponseSchema = z
+  .object({ token: z.string(), user: accountSchema })
+  .meta({ id: 'SignInResult' });
+
+export interface Session {
+  tokenHash: Buffer;
+  account: Account;
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(database: Database, accountId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await database
+    .insertInto('session')
+    .values({ token_hash: hashText(token), account_id: accountId, expires_at: IDLE_EXPIRY })
+    .execute();
+  return token;
+}
+
+/** Looks up `token` and extends its expiry. */
+export async function findSession(database: Database, token: string): Promise<Session | undefined> {
+  const tokenHash = hashText(token);
+  const row = await database
+    .selectFrom('session')
+    .innerJoin('account', 'account.id', 'session.account_id')
+    .select([...ACCOUNT_COLUMNS, IS_RENEWAL_DUE.as('isRenewalDue')])
+    .where('token_hash', '=', tokenHash)
+    .where('session.expires_at', '>', NOW)
+    .executeTakeFirst();
+  if (!row) return undefined;
+
+  const { isRenewalDue, ...account } = row;
+  if (isRenewalDue) {
+    await database
+      .updateTable('session')
+      .set({ expires_at: IDLE_EXPIRY })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return { tokenHash, account };
+}
+
+export async function deleteSession(database: Database, { tokenHash }: Session): Promise<void> {
+  await database.deleteFrom('session').where('token_hash', '=', tokenHash).execute();
+}

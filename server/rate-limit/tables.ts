@@ -1,0 +1,3 @@
+export interface RateLimitTables {
+  rate_limit: { subject_hash: Buffer; name: string; request_count: number; expires_at: string };
+}
