@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import type { Ref } from '@/lib/bible/ref';
+import type { Database } from '@/server/database/database';
+import type { StudyEntry, StudySource } from './schemas';
+import type { StudyTables } from './tables';
+
+const ATTRIBUTION_COLUMNS = [
+  'author',
+  'work',
+  'tradition',
+  'year',
+  'citation',
+  'retrieved_at as retrievedAt',
+] as const;
+
+/** Returns the visible entries that cover any of `refs`: narrowest first, then oldest work first. */
+export function findEntries(database: Database, refs: Ref[]): Promise<StudyEntry[]> {
+  return database
+    .withTables<StudyTables>()
+    .selectFrom('study_entry')
+    .innerJoin('study_source', 'study_source.id', 'study_entry.source_id')
+    .select(['study_entry.id', 'source_id as sourceId', ...ATTRIBUTION_COLUMNS])
+    .select(['start_ref as startRef', 'end_ref as endRef', 'body'])
+    .where('refs', '&&', sql.val(refs))
+    .where('hidden', 'is', false)
+    .orderBy(sql`cardinality(refs)`)
+    .orderBy('year')
+    .orderBy('source_id')
+    .orderBy(sql`string_to_array(start_ref, '.')::integer[]`)
+    .orderBy('source_range')
+    .execute();
+}
+
+export function listSources(database: Database): Promise<StudySource[]> {
+  return database
+    .withTables<StudyTables>()
+    .selectFrom('study_source')
+    .select(['id', ...ATTRIBUTION_COLUMNS])
+    .select(['published', 'digital_source as digitalSource', 'licence'])
+    .select(['book_count as bookCount', 'entry_count as entryCount', 'verse_count as verseCount'])
+    .orderBy('year')
+    .orderBy('id')
+    .execute();
+}
