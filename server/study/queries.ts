@@ -16,7 +16,7 @@ const ATTRIBUTION_COLUMNS = [
 /** Returns the visible entries that cover any of `refs`: narrowest first, then oldest work first. */
 export function findEntries(database: Database, refs: Ref[]): Promise<StudyEntry[]> {
   return database
-    .withTables<StudyTables>()
+    .withTables<Pick<StudyTables, keyof StudyTables>>()
     .selectFrom('study_entry')
     .innerJoin('study_source', 'study_source.id', 'study_entry.source_id')
     .select(['study_entry.id', 'source_id as sourceId', ...ATTRIBUTION_COLUMNS])
@@ -33,7 +33,7 @@ export function findEntries(database: Database, refs: Ref[]): Promise<StudyEntry
 
 export function listSources(database: Database): Promise<StudySource[]> {
   return database
-    .withTables<StudyTables>()
+    .withTables<Pick<StudyTables, keyof StudyTables>>()
     .selectFrom('study_source')
     .select(['id', ...ATTRIBUTION_COLUMNS])
     .select(['published', 'digital_source as digitalSource', 'licence'])
