@@ -1,0 +1,3 @@
+export interface AmenTables {
+  amen: { account_id: string; ref: string };
+}
