@@ -50,6 +50,9 @@ export async function startTestServer(options = {}) {
     mailer: { sendMail: async (mail) => void sentMails.push(mail) },
     ...options,
     databaseUrl,
+  }).catch(async (error) => {
+    await ownDatabase?.drop();
+    throw error;
   });
   const { database } = context;
 
