@@ -3,6 +3,7 @@ import { TEXT_LIMITS } from '@/lib/text/user-text';
 import { getSession } from '@/server/auth/access';
 import { createUserTextSchema, NO_CONTENT } from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
+import { assertTextAllowed } from '@/server/text-filter/text-filter';
 import { accountSchema } from './account';
 import { deleteAccount } from './delete-account';
 
@@ -35,6 +36,7 @@ export function registerAccountRoutes(server: Server, { database }: ServerContex
     async (request) => {
       const { account } = getSession(request);
       const { displayName, acceptedGuidelines } = request.body;
+      assertTextAllowed({ displayName });
       await database
         .updateTable('account')
         .set({ display_name: displayName, accepted_guidelines: acceptedGuidelines })
@@ -48,7 +50,9 @@ export function registerAccountRoutes(server: Server, { database }: ServerContex
     '/me',
     { schema: { operationId: 'deleteAccount', response: NO_CONTENT } },
     async (request, reply) => {
-      await deleteAccount(database, getSession(request).account.id);
+      const { account } = getSession(request);
+      server.realtime.publishChanges(await deleteAccount(database, account.id));
+      server.realtime.publishSessionEnd(account.id);
       return reply.status(204).send(null);
     }
   );

@@ -83,7 +83,9 @@ export function registerAuthRoutes(server: Server, { database, mailer }: ServerC
     '/auth/sign-out',
     { schema: { operationId: 'signOut', response: NO_CONTENT } },
     async (request, reply) => {
-      await deleteSession(database, getSession(request));
+      const session = getSession(request);
+      await deleteSession(database, session);
+      server.realtime.publishSessionEnd(session.account.id);
       return reply.status(204).send(null);
     }
   );
