@@ -4,8 +4,6 @@ import fastify, { LogController } from 'fastify';
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
-  serializerCompiler,
-  validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { registerAccessControl } from './auth/access';
@@ -13,8 +11,10 @@ import { createDatabase } from './database/database';
 import { deleteExpiredRows } from './database/expired-rows';
 import { createPool } from './database/pool';
 import { ApiError } from './http/api-error';
+import { registerBodyParsers } from './http/body-parsers';
 import { sendError } from './http/error-handler';
 import { createLoggerOptions } from './http/logging';
+import { registerSchemaCompilers } from './http/schema-compilers';
 import type { Server, ServerContext, ServerDependencies } from './http/server-context';
 import { registerRoutes } from './routes';
 
@@ -42,8 +42,8 @@ export async function buildServer(
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  registerBodyParsers(server);
+  registerSchemaCompilers(server);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches the method and path.');

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { ACCOUNT_COLUMNS, type Account, accountSchema } from '@/server/account/account';
+import { type Bind, compileQuery } from '@/server/database/compiled-query';
 import type { Database } from '@/server/database/database';
 import { NOW } from '@/server/database/time';
 import { hashText } from './hash';
@@ -30,16 +31,19 @@ export async function createSession(database: Database, accountId: string): Prom
   return token;
 }
 
-/** Looks up `token` and extends its expiry. */
-export async function findSession(database: Database, token: string): Promise<Session | undefined> {
-  const tokenHash = hashText(token);
-  const row = await database
+const selectSession = compileQuery((database, bind: Bind<{ tokenHash: Buffer }>) =>
+  database
     .selectFrom('session')
     .innerJoin('account', 'account.id', 'session.account_id')
     .select([...ACCOUNT_COLUMNS, IS_RENEWAL_DUE.as('isRenewalDue')])
-    .where('token_hash', '=', tokenHash)
+    .where('token_hash', '=', bind('tokenHash'))
     .where('session.expires_at', '>', NOW)
-    .executeTakeFirst();
+);
+
+/** Looks up `token` and extends its expiry. */
+export async function findSession(database: Database, token: string): Promise<Session | undefined> {
+  const tokenHash = hashText(token);
+  const [row] = await selectSession(database, { tokenHash });
   if (!row) return undefined;
 
   const { isRenewalDue, ...account } = row;

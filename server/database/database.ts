@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
-import { DatabaseError, type Pool } from 'pg';
+import { DatabaseError, type Pool, type PoolClient } from 'pg';
 import type { Tables } from './schema';
 
 export type Database = Kysely<Tables>;
@@ -12,8 +12,10 @@ export class DatabaseUnavailableError extends Error {
   }
 }
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const OUTAGE_SQLSTATE = /^(08|53|57)/;
+// Errors that a new connection may not meet. Classes: connection exception, insufficient resources,
+// operator intervention. 25006: a failover left this host read-only. 0A000: another instance's
+// migration changed the columns of a prepared statement.
+const OUTAGE_SQLSTATE = /^(08|53|57|25006|0A000)/;
 const MAX_PREPARED_STATEMENTS = 500;
 const statementNames = new Map<string, string>();
 
@@ -25,28 +27,37 @@ function getStatementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
-  const client = await pool.connect().catch((error: Error) => {
-    throw new DatabaseUnavailableError(error);
-  });
-  let outage: DatabaseUnavailableError | undefined;
+/** A checked-out connection that prepares its statements and reports outages as such. */
+class PreparingClient {
+  private outage: DatabaseUnavailableError | undefined;
 
-  async function runQuery(text: string, values: unknown[]) {
-    if (outage) throw outage;
+  constructor(private readonly client: PoolClient) {}
+
+  async query(text: string, values: unknown[]) {
+    if (this.outage) throw this.outage;
     const name = values.length > 0 ? getStatementName(text) : undefined;
-    return client.query({ name, text, values }).catch((error: Error) => {
+    try {
+      return await this.client.query({ name, text, values });
+    } catch (error) {
       if (error instanceof DatabaseError && !OUTAGE_SQLSTATE.test(error.code ?? '')) throw error;
-      outage = new DatabaseUnavailableError(error);
-      throw outage;
-    });
+      this.outage = new DatabaseUnavailableError(error as Error);
+      throw this.outage;
+    }
   }
 
-  return {
-    // The cast drops Kysely's cursor overload, which is unused.
-    query: runQuery as unknown as PostgresPoolClient['query'],
+  release(): void {
     // Releasing with an error destroys the connection, which may still be inside a transaction.
-    release: () => client.release(outage),
-  };
+    this.client.release(this.outage);
+  }
+}
+
+async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
+  try {
+    // The cast drops Kysely's cursor overload of `query`, which is unused.
+    return new PreparingClient(await pool.connect()) as unknown as PostgresPoolClient;
+  } catch (error) {
+    throw new DatabaseUnavailableError(error as Error);
+  }
 }
 
 /** `destroy()` on the result also ends `pool`. */

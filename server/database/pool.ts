@@ -20,6 +20,9 @@ export function createPool(settings: DatabaseSettings, queryTimeoutMs?: number):
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
+    // PostgreSQL enforces these two, so that a client that vanished leaves no lock behind.
+    statement_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: queryTimeoutMs,
     keepAlive: true,
     types: createTypeParsers(),
   });
