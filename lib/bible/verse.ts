@@ -1,4 +1,4 @@
-import { formatVerseLabel, type Ref, type VerseAddress } from './ref';
+import { formatRef, formatVerseLabel, type Ref, type VerseAddress } from './ref';
 import { TRANSLATIONS, type TranslationId } from './translations';
 
 /** A range of UTF-16 offsets into a verse's text. `end` is exclusive. */
@@ -32,4 +32,23 @@ export interface Verse extends VerseLocation {
 /** Returns a label in the translation's language, such as "Psaume 51:12". */
 export function formatLocationLabel(location: VerseLocation): string {
   return formatVerseLabel(location, TRANSLATIONS[location.translationId].language);
+}
+
+/** Returns a citation such as "John 3:16 KJV". */
+export function formatCitation(location: VerseLocation): string {
+  return `${formatLocationLabel(location)} ${TRANSLATIONS[location.translationId].code}`;
+}
+
+/** Drops every other property of a verse or a position. */
+export function pickLocation({
+  translationId,
+  book,
+  chapter,
+  verse,
+}: VerseLocation): VerseLocation {
+  return { translationId, book, chapter, verse };
+}
+
+export function isSameLocation(left: VerseLocation, right: VerseLocation): boolean {
+  return left.translationId === right.translationId && formatRef(left) === formatRef(right);
 }
