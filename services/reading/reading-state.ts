@@ -1,0 +1,81 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { pickLocation, type Verse } from '@/lib/bible/verse';
+import type { JumpOrigin } from '@/lib/bible/verse-link';
+import type { Bible } from '@/services/bible/bible';
+import type { Library } from '@/services/bible/library';
+import type { ReaderDatabase } from '@/services/database/reader-database';
+import { loadPosition, type ReadingPosition, savePosition } from './stored-position';
+
+export interface VerseView {
+  bible: Bible;
+  /** The verse on screen. */
+  verse: Verse;
+  /** Consecutive verses around `verse`, loaded ahead so that a swipe never waits for a query. */
+  nearbyVerses: readonly Verse[];
+}
+
+export interface ReadingState extends VerseView {
+  position: ReadingPosition;
+  /** Set while `verse` is on a jump, during which `position` stays where it was. */
+  jumpOrigin: JumpOrigin | null;
+  /** Incremented whenever `verse` is opened directly instead of reached step by step. */
+  navigationCount: number;
+}
+
+export type ReadingStore = StoreApi<ReadingState>;
+
+const LOAD_RADIUS = 48;
+const RELOAD_MARGIN = 24;
+
+export function findNearbyVerse({ nearbyVerses }: VerseView, index: number): Verse | undefined {
+  return nearbyVerses[index - (nearbyVerses[0]?.index ?? 0)];
+}
+
+export function loadNearbyVerses(bible: Bible, index: number): Promise<Verse[]> {
+  return bible.loadVerses(index - LOAD_RADIUS, index + LOAD_RADIUS);
+}
+
+/** Whether enough verses are loaded on both sides of `index`. */
+export function hasLoadedMargin(view: VerseView, index: number): boolean {
+  const firstIndex = Math.max(index - RELOAD_MARGIN, 0);
+  const lastIndex = Math.min(index + RELOAD_MARGIN, view.bible.verseCount - 1);
+  return Boolean(findNearbyVerse(view, firstIndex) && findNearbyVerse(view, lastIndex));
+}
+
+export async function loadVerseView(library: Library, verse: Verse): Promise<VerseView> {
+  const bible = await library.getBible(verse.translationId);
+  return { bible, verse, nearbyVerses: await loadNearbyVerses(bible, verse.index) };
+}
+
+/** Restores the reading state, and saves each later change of it. */
+export async function loadReadingStore(
+  library: Library,
+  database: ReaderDatabase
+): Promise<ReadingStore> {
+  const translationId = library.defaultTranslationId;
+  const { position, jump } = (await loadPosition(database)) ?? {
+    position: { translationId, book: 1, chapter: 1, verse: 1, readAt: null },
+    jump: null,
+  };
+  const view = await loadVerseView(library, await library.resolveLocation(jump ?? position));
+  const store = createStore<ReadingState>(() => ({
+    ...view,
+    position,
+    jumpOrigin: jump?.origin ?? null,
+    navigationCount: 0,
+  }));
+
+  store.subscribe((state, previous) => {
+    if (
+      state.verse === previous.verse &&
+      state.position === previous.position &&
+      state.jumpOrigin === previous.jumpOrigin
+    )
+      return;
+    savePosition(database, {
+      position: state.position,
+      jump: state.jumpOrigin && { ...pickLocation(state.verse), origin: state.jumpOrigin },
+    });
+  });
+  return store;
+}

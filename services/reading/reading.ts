@@ -1,0 +1,113 @@
+import { Mutex } from 'async-mutex';
+import type { TranslationId } from '@/lib/bible/translations';
+import { pickLocation, type Verse, type VerseLocation } from '@/lib/bible/verse';
+import type { JumpOrigin } from '@/lib/bible/verse-link';
+import type { Library } from '@/services/bible/library';
+import {
+  findNearbyVerse,
+  hasLoadedMargin,
+  loadNearbyVerses,
+  loadVerseView,
+  type ReadingState,
+  type ReadingStore,
+  type VerseView,
+} from './reading-state';
+import type { ReadingPosition } from './stored-position';
+
+export type Reading = ReturnType<typeof createReading>;
+
+function stampPosition(location: VerseLocation): ReadingPosition {
+  return { ...pickLocation(location), readAt: Date.now() };
+}
+
+/** The only writer of the verse on screen and of the reading position. */
+export function createReading(library: Library, store: ReadingStore) {
+  const mutex = new Mutex();
+  /** The target of a step that ran ahead of the loaded verses. */
+  let pendingIndex: number | undefined;
+
+  function showView(view: VerseView, changes: Partial<ReadingState>): void {
+    pendingIndex = undefined;
+    store.setState({ ...view, ...changes, navigationCount: store.getState().navigationCount + 1 });
+  }
+
+  function applyStep(index: number): void {
+    const state = store.getState();
+    const verse = findNearbyVerse(state, index);
+    pendingIndex = verse ? undefined : index;
+    if (!verse || index === state.verse.index) return;
+    store.setState(state.jumpOrigin ? { verse } : { verse, position: stampPosition(verse) });
+  }
+
+  async function reloadNearbyVerses(): Promise<void> {
+    const state = store.getState();
+    const index = pendingIndex ?? state.verse.index;
+    if (hasLoadedMargin(state, index)) return;
+    store.setState({ nearbyVerses: await loadNearbyVerses(state.bible, index) });
+    if (pendingIndex !== undefined) applyStep(pendingIndex);
+  }
+
+  return {
+    store,
+
+    /** Reads on to a verse of the same translation. A loaded verse is shown synchronously. */
+    async stepToIndex(index: number): Promise<void> {
+      if (index < 0 || index >= store.getState().bible.verseCount) return;
+      applyStep(index);
+      if (!hasLoadedMargin(store.getState(), index)) await mutex.runExclusive(reloadNearbyVerses);
+    },
+
+    /** Makes `location` the reading position, and ends any jump. */
+    goToLocation: (location: VerseLocation) =>
+      mutex.runExclusive(async () => {
+        const view = await loadVerseView(library, await library.resolveLocation(location));
+        showView(view, { position: stampPosition(view.verse), jumpOrigin: null });
+      }),
+
+    /** Shows `verse` without moving the reading position. */
+    jumpToVerse: (verse: Verse, jumpOrigin: JumpOrigin) =>
+      mutex.runExclusive(async () => {
+        showView(await loadVerseView(library, verse), { jumpOrigin });
+      }),
+
+    returnFromJump: () =>
+      mutex.runExclusive(async () => {
+        const verse = await library.resolveLocation(store.getState().position);
+        showView(await loadVerseView(library, verse), { jumpOrigin: null });
+      }),
+
+    /** Makes the verse on screen the newest reading position, and ends any jump. */
+    keepCurrentVerse(): void {
+      store.setState({ position: stampPosition(store.getState().verse), jumpOrigin: null });
+    },
+
+    /**
+     * Moves to a position from another device without stamping it. Resolves to false, and changes
+     * nothing, if `canApply` returns false once the verse is loaded.
+     */
+    applySyncedPosition: (location: VerseLocation, canApply: () => boolean) =>
+      mutex.runExclusive(async () => {
+        const view = await loadVerseView(library, await library.resolveLocation(location));
+        if (!canApply()) return false;
+        showView(view, { position: { ...pickLocation(view.verse), readAt: null } });
+        return true;
+      }),
+
+    /**
+     * Keeps the verse, or else moves to the next one that the translation has. `isReading` says
+     * whether the switch counts as reading, as it does in the feed.
+     */
+    switchTranslation: (translationId: TranslationId, { isReading }: { isReading: boolean }) =>
+      mutex.runExclusive(async () => {
+        const { verse, position, jumpOrigin } = store.getState();
+        const shown = await library.convertVerse(verse, translationId);
+        const kept = jumpOrigin
+          ? await library.convertVerse(await library.resolveLocation(position), translationId)
+          : shown;
+        const readAt = isReading && !jumpOrigin ? Date.now() : position.readAt;
+        const view = await loadVerseView(library, shown.verse);
+        showView(view, { position: { ...pickLocation(kept.verse), readAt }, jumpOrigin });
+        return shown;
+      }),
+  };
+}

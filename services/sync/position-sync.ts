@@ -1,0 +1,139 @@
+import { createStore } from 'zustand/vanilla';
+import { isSameLocation, type VerseLocation } from '@/lib/bible/verse';
+import type { SyncedPosition } from '@/services/api/generated';
+import type { DeviceStatusStore } from '@/services/device/device-status';
+import type { Reading } from '@/services/reading/reading';
+import type { ReadingPosition } from '@/services/reading/stored-position';
+import type { SignedInScope } from '@/services/session/run-while-signed-in';
+import type { DeviceState } from '@/services/storage/schema';
+import type { DeviceStore } from '@/services/storage/stored-state';
+import { createNetworkTask } from './network-task';
+import { pullPosition, pushPosition } from './position-api';
+
+type SyncRecord = NonNullable<DeviceState['positionSync']>;
+
+/** A position from another device that waits for the reader's decision. */
+interface PositionConflict {
+  accountId: string;
+  location: VerseLocation;
+  /** `first_sign_in` is asked in a dialog, and `while_reading` is offered in a banner. */
+  cause: 'first_sign_in' | 'while_reading';
+}
+
+interface PositionSyncDependencies {
+  reading: Reading;
+  deviceStore: DeviceStore;
+  deviceStatus: DeviceStatusStore;
+  isSwiping(): boolean;
+}
+
+export type PositionSync = ReturnType<typeof createPositionSync>;
+
+const PUSH_DEBOUNCE_MS = 1500;
+
+function createSyncRecord(accountId: string): SyncRecord {
+  return { accountId, pushedReadAt: null, serverUpdatedAt: null, syncedAt: null };
+}
+
+/** The server decides which position is newest. This side never compares two clocks. */
+export function createPositionSync({
+  reading,
+  deviceStore,
+  deviceStatus,
+  isSwiping,
+}: PositionSyncDependencies) {
+  const store = createStore<{ conflict: PositionConflict | null }>(() => ({ conflict: null }));
+
+  /** Shows `remote` unless the reader has moved since `sent`. Resolves to whether it is shown. */
+  async function applyRemotePosition(
+    remote: SyncedPosition,
+    sent: ReadingPosition,
+    signal: AbortSignal
+  ): Promise<boolean> {
+    if (isSameLocation(remote, reading.store.getState().position)) return true;
+    return reading.applySyncedPosition(remote, () => {
+      const { position, jumpOrigin } = reading.store.getState();
+      return position.readAt === sent.readAt && !jumpOrigin && !isSwiping() && !signal.aborted;
+    });
+  }
+
+  async function syncPosition(
+    { accountId, client }: SignedInScope,
+    signal: AbortSignal
+  ): Promise<void> {
+    const { position, jumpOrigin } = reading.store.getState();
+    const storedRecord = deviceStore.getState().positionSync;
+    // Until then nothing is pushed: a few trial swipes must not replace the account's position.
+    const isReconciled = storedRecord?.accountId === accountId;
+    const record = isReconciled ? storedRecord : createSyncRecord(accountId);
+    const { readAt } = position;
+    const shouldPush = isReconciled && readAt !== null && readAt !== record.pushedReadAt;
+    if (jumpOrigin && !shouldPush) return;
+
+    const remote = shouldPush
+      ? await pushPosition(client, position, readAt)
+      : await pullPosition(client);
+    const isFromOtherDevice =
+      remote !== null &&
+      remote.updatedAt !== record.serverUpdatedAt &&
+      !isSameLocation(remote, position);
+    const mustAsk = !isReconciled && readAt !== null;
+    const isSettled =
+      !isFromOtherDevice || (!mustAsk && (await applyRemotePosition(remote, position, signal)));
+    if (signal.aborted) return;
+
+    if (remote && !isSettled) {
+      const cause = isReconciled ? 'while_reading' : 'first_sign_in';
+      store.setState({ conflict: { accountId, location: remote, cause } });
+      return;
+    }
+    if (isFromOtherDevice || !isReconciled) store.setState({ conflict: null });
+    const serverUpdatedAt = remote?.updatedAt ?? null;
+    deviceStore.setState({
+      positionSync: { accountId, pushedReadAt: readAt, serverUpdatedAt, syncedAt: Date.now() },
+    });
+  }
+
+  return {
+    store,
+
+    /** Syncs with the account of `scope` until `stop` is called. */
+    start(scope: SignedInScope) {
+      const abortController = new AbortController();
+      const task = createNetworkTask(deviceStatus, () =>
+        syncPosition(scope, abortController.signal)
+      );
+      const unsubscribe = reading.store.subscribe((state, previous) => {
+        if (state.position.readAt !== null && state.position.readAt !== previous.position.readAt) {
+          // Timers stop in the background on Android, where Listen keeps reading.
+          if (deviceStatus.getState().isForeground) task.schedule(PUSH_DEBOUNCE_MS);
+          else void task.run();
+        } else if (previous.jumpOrigin && !state.jumpOrigin) {
+          void task.run();
+        }
+      });
+      void task.run();
+      return {
+        run: task.run,
+        stop(): void {
+          abortController.abort();
+          unsubscribe();
+          task.stop();
+          store.setState({ conflict: null });
+        },
+      };
+    },
+
+    /** The chosen position becomes the newest one. */
+    async resolveConflict(choice: 'remote' | 'local'): Promise<void> {
+      const { conflict } = store.getState();
+      if (!conflict) return;
+      if (choice === 'remote') await reading.goToLocation(conflict.location);
+      else reading.keepCurrentVerse();
+      if (conflict.cause === 'first_sign_in') {
+        deviceStore.setState({ positionSync: createSyncRecord(conflict.accountId) });
+      }
+      store.setState({ conflict: null });
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { createStore } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+/** One toast shows at a time, and a new one replaces it. */
+export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, action?: Toast['action']): void {
+  toastStore.setState({ toast: { message, action } });
+}
+
+export function hideToast(): void {
+  toastStore.setState({ toast: null });
+}
