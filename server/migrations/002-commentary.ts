@@ -23,13 +23,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       source_id text collate "C" not null references study_source on delete cascade,
       source_range text collate "C" not null,
+      verse_count smallint not null default 1,
       refs text[] collate "C" not null,
       start_ref text not null generated always as (refs[1]) stored,
       end_ref text not null generated always as (refs[cardinality(refs)]) stored,
       body text not null,
       hidden boolean not null default false,
       unique (source_id, source_range)
-    );
+    ) with (toast_tuple_target = 8160);
+    -- Most bodies stay in their row, and none is compressed, which speeds up imports and reads.
+    alter table study_entry alter body set storage external;
     -- With fastupdate, each lookup after an import would also scan an unsorted pending list.
     create index on study_entry using gin (refs) with (fastupdate = off);
   `.execute(database);

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Ref } from '@/lib/bible/ref';
+import { compileQuery } from '@/server/database/compiled-query';
 import type { Database } from '@/server/database/database';
 import type { StudyEntry, StudySource } from './schemas';
-import type { StudyTables } from './tables';
 
 const ATTRIBUTION_COLUMNS = [
   'author',
@@ -14,26 +14,23 @@ const ATTRIBUTION_COLUMNS = [
 ] as const;
 
 /** Returns the visible entries that cover any of `refs`: narrowest first, then oldest work first. */
-export function findEntries(database: Database, refs: Ref[]): Promise<StudyEntry[]> {
-  return database
-    .withTables<Pick<StudyTables, keyof StudyTables>>()
+export const findEntries = compileQuery<{ refs: Ref[] }, StudyEntry>((database, bind) =>
+  database
     .selectFrom('study_entry')
     .innerJoin('study_source', 'study_source.id', 'study_entry.source_id')
     .select(['study_entry.id', 'source_id as sourceId', ...ATTRIBUTION_COLUMNS])
     .select(['start_ref as startRef', 'end_ref as endRef', 'body'])
-    .where('refs', '&&', sql.val(refs))
+    .where('refs', '&&', bind('refs'))
     .where('hidden', 'is', false)
-    .orderBy(sql`cardinality(refs)`)
+    .orderBy('study_entry.verse_count')
     .orderBy('year')
     .orderBy('source_id')
     .orderBy(sql`string_to_array(start_ref, '.')::integer[]`)
     .orderBy('source_range')
-    .execute();
-}
+);
 
 export function listSources(database: Database): Promise<StudySource[]> {
   return database
-    .withTables<Pick<StudyTables, keyof StudyTables>>()
     .selectFrom('study_source')
     .select(['id', ...ATTRIBUTION_COLUMNS])
     .select(['published', 'digital_source as digitalSource', 'licence'])

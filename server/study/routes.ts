@@ -1,12 +1,14 @@
+import compress from '@fastify/compress';
 import { z } from 'zod';
 import { createListSchema, createRefListSchema } from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
+import { applyEtag } from './etag';
 import { findEntries, listSources } from './queries';
 import { studyEntrySchema, studySourceSchema } from './schemas';
 
 const MAX_REF_COUNT = 20;
 
-export function registerStudyRoutes(server: Server, { database }: ServerContext): void {
+function addRoutes(server: Server, { database }: ServerContext): void {
   server.get(
     '/study',
     {
@@ -17,7 +19,10 @@ export function registerStudyRoutes(server: Server, { database }: ServerContext)
         response: { 200: createListSchema(studyEntrySchema) },
       },
     },
-    async (request) => ({ items: await findEntries(database, request.query.ref), nextCursor: null })
+    async (request) => ({
+      items: await findEntries(database, { refs: request.query.ref }),
+      nextCursor: null,
+    })
   );
 
   server.get(
@@ -31,4 +36,13 @@ export function registerStudyRoutes(server: Server, { database }: ServerContext)
     },
     async () => ({ items: await listSources(database), nextCursor: null })
   );
+}
+
+export function registerStudyRoutes(server: Server, context: ServerContext): void {
+  // The plugin scope keeps compression away from responses that carry tokens.
+  server.register(async (scope) => {
+    scope.addHook('onSend', applyEtag);
+    await scope.register(compress, { encodings: ['gzip'], globalDecompression: false });
+    addRoutes(scope, context);
+  });
 }

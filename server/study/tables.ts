@@ -24,6 +24,8 @@ export interface StudyTables {
     source_id: string;
     /** The range in the work's own numbering, which identifies the entry across imports. */
     source_range: string;
+    /** The width of the range in the work's own numbering. One verse may have several refs. */
+    verse_count: Generated<number>;
     /** Every covered verse, in reading order. */
     refs: Ref[];
     start_ref: GeneratedAlways<Ref>;
