@@ -2,9 +2,12 @@ import { parseArgs } from 'node:util';
 import { buildBibles } from '@/content/bibles/build-bibles';
 
 async function buildContent(): Promise<void> {
-  const { values } = parseArgs({ options: { 'require-all': { type: 'boolean' } } });
+  const { values } = parseArgs({
+    options: { 'require-all': { type: 'boolean' }, 'output-directory': { type: 'string' } },
+  });
   const { unavailableIds } = await buildBibles({
     ...(values['require-all'] && { requireAll: true }),
+    outputDirectory: values['output-directory'],
     onDownloadStart: ({ repo, pathspec }) => console.log(`Downloading ${repo}: ${pathspec}`),
     onProgress: console.log,
   });

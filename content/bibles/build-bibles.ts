@@ -5,10 +5,9 @@ import {
   REPOSITORY_ROOT,
   resolveArchiveOptions,
 } from '@/content/archives/archive';
-import { loadArchive } from '@/content/archives/load-archive';
+import { type ArchiveFiles, loadArchive } from '@/content/archives/load-archive';
 import { wrapError } from '@/content/archives/wrap-error';
 import type { TranslationId } from '@/lib/bible/translations';
-import { importTranslation } from './import-translation';
 import {
   computeInputHash,
   computeMd5,
@@ -18,7 +17,6 @@ import {
 } from './manifest';
 import { BIBLE_SOURCES, type BibleSource, listArchives } from './sources';
 import { writeFileAtomically } from './write-atomically';
-import { writeDatabase } from './write-database';
 
 interface BuildOptions extends Partial<ArchiveOptions> {
   sources?: BibleSource[];
@@ -30,6 +28,12 @@ interface BuildResult {
   /** The translations that have a database, whether or not this run wrote it. */
   builtIds: TranslationId[];
   unavailableIds: TranslationId[];
+}
+
+interface LoadedSource {
+  source: BibleSource;
+  files: ArchiveFiles;
+  patchFiles?: ArchiveFiles;
 }
 
 const ASSET_DIRECTORY = path.join(REPOSITORY_ROOT, 'assets/bibles');
@@ -50,12 +54,32 @@ function computeManifestEntry(
   };
 }
 
-async function loadSource(source: BibleSource, options: ArchiveOptions) {
+async function loadSource(
+  source: BibleSource,
+  options: ArchiveOptions
+): Promise<LoadedSource | undefined> {
   const [files, patchFiles] = await Promise.all(
     listArchives(source).map((archive) => loadArchive(archive, options))
   );
   if (!files || (source.patch && !patchFiles)) return undefined;
   return { source, files, patchFiles };
+}
+
+async function buildDatabase(
+  { source, files, patchFiles }: LoadedSource,
+  outputDirectory: string
+): Promise<void> {
+  // Imported here so that a run with nothing to build loads neither usfm-js nor SQLite.
+  const { importTranslation } = await import('./import-translation');
+  const { writeDatabase } = await import('./write-database');
+  try {
+    const verses = importTranslation(source, files, patchFiles);
+    writeFileAtomically(getDatabasePath(source.id, outputDirectory), (temporaryPath) =>
+      writeDatabase(temporaryPath, source.id, verses)
+    );
+  } catch (error) {
+    throw wrapError(`Cannot build ${source.id}.db`, error);
+  }
 }
 
 /**
@@ -87,16 +111,9 @@ export async function buildBibles({
   const loadedSources = loadResults.filter((loaded) => loaded !== undefined);
 
   mkdirSync(outputDirectory, { recursive: true });
-  for (const [index, { source, files, patchFiles }] of loadedSources.entries()) {
-    onProgress?.(`[${index + 1}/${loadedSources.length}] Building ${source.id}.db`);
-    try {
-      const verses = importTranslation(source, files, patchFiles);
-      writeFileAtomically(getDatabasePath(source.id, outputDirectory), (temporaryPath) =>
-        writeDatabase(temporaryPath, source.id, verses)
-      );
-    } catch (error) {
-      throw wrapError(`Cannot build ${source.id}.db`, error);
-    }
+  for (const [index, loadedSource] of loadedSources.entries()) {
+    onProgress?.(`[${index + 1}/${loadedSources.length}] Building ${loadedSource.source.id}.db`);
+    await buildDatabase(loadedSource, outputDirectory);
   }
 
   for (const [index, source] of staleSources.entries()) {

@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { Database, type SQLiteValue } from 'node-sqlite3-wasm';
 import { convertToRefs } from '@/content/versification';
 import { formatRef, parseRef } from '@/lib/bible/ref';
@@ -87,6 +88,8 @@ export function writeDatabase(
   verses: ImportedVerse[]
 ): void {
   const { verseRows, mappedRefRows } = createRows(translationId, verses);
+  // node-sqlite3-wasm would create the file readable by its owner only.
+  writeFileSync(databasePath, '');
   const database = new Database(databasePath);
   try {
     database.exec(SCHEMA);
