@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, test } from 'vitest';
+import { startTestServer } from './test-server';
 
 export const JOHN_3_16 = '43.3.16';
 
@@ -18,6 +19,32 @@ export const POST_ROUTES = {
     fields: { nameShown: 'Reader' },
   },
 };
+
+/**
+ * A `test` whose fixtures are one `testServer` for the file, without posts or reports, and
+ * a new `author`, `reader` and `moderator` for each test.
+ */
+export const communityTest = test.extend({
+  fileServer: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads dependencies from this pattern.
+    async ({}, provide) => {
+      const testServer = await startTestServer({ environment: { DATABASE_POOL_SIZE: '5' } });
+      await provide(testServer);
+      await testServer.stop();
+    },
+    { scope: 'file' },
+  ],
+  testServer: async ({ fileServer }, provide) => {
+    for (const table of ['post', 'amen', 'study_source', 'ban', 'moderation_action']) {
+      await fileServer.database.deleteFrom(table).execute();
+    }
+    await provide(fileServer);
+  },
+  author: async ({ testServer }, provide) => provide(await testServer.signInMember()),
+  reader: async ({ testServer }, provide) => provide(await testServer.signInMember()),
+  moderator: async ({ testServer }, provide) =>
+    provide(await testServer.signInMember({ role: 'moderator' })),
+});
 
 export function sendPost(client, type, fields = {}) {
   const { path, fields: defaults } = POST_ROUTES[type];
@@ -108,4 +135,9 @@ export async function insertStudyEntry(database, body = 'A note on the verse.') 
 /** For `toMatchObject`. */
 export function createErrorResponse(status, code) {
   return { status, body: { code } };
+}
+
+export async function deleteAllBlocks(client) {
+  for (const { id } of (await client.get('/blocks')).body.items)
+    await client.delete(`/blocks/${id}`);
 }
