@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import fastify, { LogController } from 'fastify';
@@ -40,7 +41,11 @@ export async function buildServer(
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    // Leaves a long path parameter to its schema, whose error names it.
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: sendError,
+    // The pool stays open until the last connection closes, so such a request can still be served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
   registerBodyParsers(server);
   registerSchemaCompilers(server);
@@ -51,7 +56,12 @@ export async function buildServer(
 
   const cleanupTimer = setInterval(() => {
     deleteExpiredRows(context.database).catch((err) => server.log.warn({ err }, 'cleanup failed'));
-  }, CLEANUP_INTERVAL_MS).unref();
+  }, CLEANUP_INTERVAL_MS);
+  server.addHook('preClose', async () => {
+    // Node closes only the connections that are idle now. A busy one would stay open for the whole
+    // keep-alive timeout after its response.
+    server.server.keepAliveTimeout = 1;
+  });
   server.addHook('onClose', async () => {
     clearInterval(cleanupTimer);
     await pool.end();

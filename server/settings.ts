@@ -5,6 +5,14 @@ const listSchema = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' });
+const originSchema = httpUrlSchema.transform((url) => new URL(url).origin);
+const ipRangeSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected an IP address or a CIDR range'
+);
+const appleAppIdSchema = z.string().regex(/^[0-9A-Z]{10}\.[\w.-]+$/, 'expected TEAM_ID.BUNDLE_ID');
+
 const fingerprintSchema = z
   .string()
   .toUpperCase()
@@ -16,17 +24,17 @@ export const databaseSettingsSchema = z.object({
 });
 
 export const serverSettingsSchema = databaseSettingsSchema.extend({
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
-  TRUSTED_PROXIES: listSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
-  WEB_ORIGINS: listSchema.pipe(z.array(z.url())),
-  APPLE_APP_IDS: listSchema,
+  PUBLIC_URL: httpUrlSchema,
+  TRUSTED_PROXIES: listSchema.pipe(z.array(ipRangeSchema)),
+  WEB_ORIGINS: listSchema.pipe(z.array(originSchema)),
+  APPLE_APP_IDS: listSchema.pipe(z.array(appleAppIdSchema)),
   ANDROID_PACKAGE: z.string().default('app.wicklight'),
   ANDROID_CERT_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
 export const releaseSettingsSchema = serverSettingsSchema.extend({
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),

@@ -1,7 +1,7 @@
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
-const MAX_EMAIL_LENGTH = 254;
+export const MAX_EMAIL_LENGTH = 254;
 // The HTML standard's pattern for <input type="email">, with a dot required in the domain.
 const EMAIL_PATTERN = /^[a-z0-9.!#$%&'*+/=?^_`{|}~-]+@[a-z0-9-]+(?:\.[a-z0-9-]+)+$/;
 // Mail and contacts apps wrap copied text in these.

@@ -26,20 +26,25 @@ export const ACCOUNT_COLUMNS = [
 
 /** `email` must be normalized. A new account inherits the ban of a deleted one at that address. */
 export function findOrCreateAccount(database: Database, email: string): Promise<Account> {
-  return database
-    .with('inherited_ban', (query) =>
-      query.deleteFrom('banned_email').where('email_hash', '=', hashText(email)).returningAll()
-    )
-    .insertInto('account')
-    .values(({ exists, selectFrom }) => ({
-      email,
-      banned: exists(selectFrom('inherited_ban').selectAll()).$castTo<boolean>(),
-    }))
-    .onConflict((conflict) =>
-      conflict.column('email').doUpdateSet(({ or, ref }) => ({
-        banned: or([ref('account.banned'), ref('excluded.banned')]).$castTo<boolean>(),
-      }))
-    )
-    .returning(ACCOUNT_COLUMNS)
-    .executeTakeFirstOrThrow();
+  return database.transaction().execute(async (transaction) => {
+    // The upsert waits for a concurrent deletion, so the next statement sees its ban record.
+    const account = await transaction
+      .insertInto('account')
+      .values({ email })
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returning(ACCOUNT_COLUMNS)
+      .executeTakeFirstOrThrow();
+    const { numDeletedRows } = await transaction
+      .deleteFrom('banned_email')
+      .where('email_hash', '=', hashText(email))
+      .executeTakeFirst();
+    if (!numDeletedRows) return account;
+
+    await transaction
+      .updateTable('account')
+      .set({ banned: true })
+      .where('id', '=', account.id)
+      .execute();
+    return { ...account, banned: true };
+  });
 }

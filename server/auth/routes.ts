@@ -2,34 +2,30 @@ import { z } from 'zod';
 import {
   isValidEmail,
   isValidSignInCode,
+  MAX_EMAIL_LENGTH,
   normalizeEmail,
   normalizeSignInCode,
+  SIGN_IN_CODE_LENGTH,
 } from '@/lib/auth/credentials';
 import { selectLanguage } from '@/lib/text/language';
 import { findOrCreateAccount } from '@/server/account/account';
-import { ApiError } from '@/server/http/api-error';
-import { NO_CONTENT } from '@/server/http/schemas';
+import { createBoundedStringSchema, NO_CONTENT } from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
-import { consumeRateLimit, getIpSubject, refundRateLimit } from '@/server/rate-limit/rate-limit';
 import { getSession } from './access';
 import { createSession, deleteSession, signInResponseSchema } from './sessions';
 import { issueSignInCode, redeemSignInCode } from './sign-in-codes';
-import { composeSignInMail } from './sign-in-mail';
+import { limitCodeRequest, limitGuess } from './sign-in-limits';
+import { sendSignInMail } from './sign-in-mail';
 
-// The IP limits are higher because a carrier or a church shares one address among many phones.
-const CODES_BY_EMAIL = { name: 'codes_by_email', maxCount: 5, windowSeconds: 15 * 60 };
-const CODES_BY_IP = { name: 'codes_by_ip', maxCount: 60, windowSeconds: 10 * 60 };
-const GUESSES_BY_EMAIL = { name: 'guesses_by_email', maxCount: 10, windowSeconds: 60 * 60 };
-const GUESSES_BY_IP = { name: 'guesses_by_ip', maxCount: 50, windowSeconds: 60 * 60 };
+const INVALID_EMAIL = 'is not an email address';
+const INVALID_CODE = 'must be six digits';
 
-const emailSchema = z
-  .string()
+const emailSchema = createBoundedStringSchema(MAX_EMAIL_LENGTH, INVALID_EMAIL)
   .overwrite(normalizeEmail)
-  .refine(isValidEmail, 'is not an email address');
-const codeSchema = z
-  .string()
+  .refine(isValidEmail, INVALID_EMAIL);
+const codeSchema = createBoundedStringSchema(SIGN_IN_CODE_LENGTH, INVALID_CODE)
   .overwrite(normalizeSignInCode)
-  .refine(isValidSignInCode, 'must be six digits');
+  .refine(isValidSignInCode, INVALID_CODE);
 
 export function registerAuthRoutes(server: Server, { database, mailer }: ServerContext): void {
   // This route never reads the account table, so it cannot reveal who has an account.
@@ -45,13 +41,10 @@ export function registerAuthRoutes(server: Server, { database, mailer }: ServerC
     },
     async (request, reply) => {
       const { email } = request.body;
-      await consumeRateLimit(database, CODES_BY_IP, getIpSubject(request.ip));
-      await consumeRateLimit(database, CODES_BY_EMAIL, email);
-      const code = await issueSignInCode(database, email);
       const language = selectLanguage(request.headers['accept-language']?.split(',') ?? []);
-      await mailer.sendMail(composeSignInMail(email, code, language)).catch((cause: unknown) => {
-        throw new ApiError('mail_failed', 'The sign-in email could not be sent.', { cause });
-      });
+      await limitCodeRequest(database, { email, ip: request.ip }, () =>
+        issueSignInCode(database, email, (code) => sendSignInMail(mailer, email, code, language))
+      );
       return reply.status(204).send(null);
     }
   );
@@ -68,12 +61,9 @@ export function registerAuthRoutes(server: Server, { database, mailer }: ServerC
     },
     async (request) => {
       const { email, code } = request.body;
-      const ipSubject = getIpSubject(request.ip);
-      await consumeRateLimit(database, GUESSES_BY_IP, ipSubject);
-      await consumeRateLimit(database, GUESSES_BY_EMAIL, email);
-      await redeemSignInCode(database, email, code);
-      await refundRateLimit(database, GUESSES_BY_IP, ipSubject);
-      await refundRateLimit(database, GUESSES_BY_EMAIL, email);
+      await limitGuess(database, { email, ip: request.ip }, () =>
+        redeemSignInCode(database, email, code)
+      );
       const user = await findOrCreateAccount(database, email);
       return { token: await createSession(database, user.id), user };
     }

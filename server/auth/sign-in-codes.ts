@@ -11,7 +11,7 @@ const MAX_ATTEMPTS = 5;
 const deriveKey = promisify<string, Buffer, number, Buffer>(scrypt);
 
 /** A fast hash of six digits could be reversed from a leaked table within the code's lifetime. */
-function hashCode(code: string, salt: Buffer): Promise<Buffer> {
+export function hashCode(code: string, salt: Buffer): Promise<Buffer> {
   return deriveKey(code, salt, 32);
 }
 
@@ -19,8 +19,12 @@ function createExpiredError(): ApiError {
   return new ApiError('code_expired', 'The code has expired or is used up. Request a new one.');
 }
 
-/** Replaces any earlier code for `email`. */
-export async function issueSignInCode(database: Database, email: string): Promise<string> {
+/** Replaces any earlier code for `email`, unless `sendCode` fails. */
+export async function issueSignInCode(
+  database: Database,
+  email: string,
+  sendCode: (code: string) => Promise<void>
+): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const salt = randomBytes(16);
   const values = {
@@ -30,12 +34,12 @@ export async function issueSignInCode(database: Database, email: string): Promis
     attempt_count: 0,
     expires_at: addSecondsToNow(SIGN_IN_CODE_LIFETIME_MINUTES * 60),
   };
+  await sendCode(code);
   await database
     .insertInto('sign_in_code')
     .values(values)
     .onConflict((conflict) => conflict.column('email_hash').doUpdateSet(values))
     .execute();
-  return code;
 }
 
 /** Uses up the code issued to `email`, or throws `code_incorrect` or `code_expired`. */

@@ -1,6 +1,7 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES as MINUTES } from '@/lib/auth/credentials';
 import type { Language } from '@/lib/text/language';
-import type { Mail } from '@/server/mail/mailer';
+import { ApiError } from '@/server/http/api-error';
+import type { Mailer } from '@/server/mail/mailer';
 
 const TEMPLATES: Record<Language, { subject: string; intro: string; footer: string }> = {
   en: {
@@ -20,7 +21,16 @@ const TEMPLATES: Record<Language, { subject: string; intro: string; footer: stri
   },
 };
 
-export function composeSignInMail(to: string, code: string, language: Language): Mail {
+export async function sendSignInMail(
+  mailer: Mailer,
+  to: string,
+  code: string,
+  language: Language
+): Promise<void> {
   const { subject, intro, footer } = TEMPLATES[language];
-  return { to, subject, text: `${intro}\n\n${code}\n\n${footer}\n` };
+  try {
+    await mailer.sendMail({ to, subject, text: `${intro}\n\n${code}\n\n${footer}\n` });
+  } catch (cause) {
+    throw new ApiError('mail_failed', 'The sign-in email could not be sent.', { cause });
+  }
 }

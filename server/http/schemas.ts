@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { isKnownRef } from '@/lib/bible/canon';
 import { findTextProblem, normalizeUserText, type TextProblem } from '@/lib/text/user-text';
 
+// A decomposed character is at most four BMP code points, or three astral ones.
+const MAX_CODE_UNITS_PER_CHARACTER = 6;
+
 export const timestampSchema = z.iso.datetime({ offset: true });
 
 export const refSchema = z.string().refine(isKnownRef, 'is not the ref of an existing verse');
@@ -15,6 +18,15 @@ export function createRefListSchema(maxCount: number) {
     .pipe(z.array(refSchema));
 }
 
+/**
+ * A string that can normalize to `maxLength` characters. Normalizing a run of combining marks takes
+ * quadratic time, so a longer one is rejected before any later check runs.
+ */
+export function createBoundedStringSchema(maxLength: number, message: string) {
+  const maxCodeUnits = maxLength * MAX_CODE_UNITS_PER_CHARACTER;
+  return z.string().refine((text) => text.trim().length <= maxCodeUnits, { message, abort: true });
+}
+
 /** Required user text of at most `maxLength` characters. Parses to its normalized form. */
 export function createUserTextSchema(maxLength: number) {
   const messages: Record<TextProblem, string> = {
@@ -22,8 +34,7 @@ export function createUserTextSchema(maxLength: number) {
     too_long: `must have at most ${maxLength} characters`,
     invalid_character: 'must not contain NUL or a lone surrogate',
   };
-  return z
-    .string()
+  return createBoundedStringSchema(maxLength, messages.too_long)
     .overwrite(normalizeUserText)
     .superRefine((text, context) => {
       const problem = findTextProblem(text, maxLength);

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { applyTimeout } from '@/server/timeout';
 import type { Mailer } from './mailer';
 
 // Below the app's 10 s request timeout, so that the app can say why no code came.
@@ -13,7 +14,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from });
+      // nodemailer's timeouts apply to each step of the dialogue, not to the whole.
+      await applyTimeout(transport.sendMail({ ...mail, from }), SMTP_TIMEOUT_MS);
     },
   };
 }

@@ -112,8 +112,9 @@ export function registerPasskeyRoutes(server: Server, context: ServerContext): v
         .where('id', '=', request.params.id)
         .where('account_id', '=', getSession(request).account.id)
         .executeTakeFirst();
-      if (!numDeletedRows)
+      if (!numDeletedRows) {
         throw new ApiError('not_found', 'The account has no passkey with this id.');
+      }
       return reply.status(204).send(null);
     }
   );

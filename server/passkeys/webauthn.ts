@@ -4,6 +4,7 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
+import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
 import type { z } from 'zod';
 import { ACCOUNT_COLUMNS, type Account } from '@/server/account/account';
 import { DatabaseUnavailableError } from '@/server/database/database';
@@ -17,6 +18,8 @@ import {
   registrationOptionsSchema,
   type registrationSchema,
 } from './schemas';
+
+type Registration = z.infer<typeof registrationSchema>;
 
 function rejectPasskey(cause?: unknown): never {
   if (cause instanceof DatabaseUnavailableError) throw cause;
@@ -41,22 +44,37 @@ export async function startRegistration({ database, settings }: ServerContext, a
   return registrationOptionsSchema.parse(options);
 }
 
-export async function finishRegistration(
+async function verifyRegistration(
   { database, settings }: ServerContext,
   accountId: string,
-  registration: z.infer<typeof registrationSchema>
-): Promise<void> {
+  registration: Registration
+) {
+  const attestation = isoBase64URL.toBuffer(registration.response.attestationObject);
+  const format = decodeAttestationObject(attestation).get('fmt');
+  // The options ask for no attestation, which leaves these two formats. For android-key, the
+  // library would fetch revocation lists from URLs in the client's own certificates.
+  if (format !== 'none' && format !== 'packed') rejectPasskey();
+
   const relyingParty = getRelyingParty(settings);
-  const { registrationInfo } = await verifyRegistrationResponse({
+  return verifyRegistrationResponse({
     response: { ...registration, clientExtensionResults: {} },
     expectedChallenge: (challenge) => redeemChallenge(database, challenge, accountId),
     expectedOrigin: relyingParty.origins,
     expectedRPID: relyingParty.id,
-  }).catch(rejectPasskey);
+  });
+}
+
+export async function finishRegistration(
+  context: ServerContext,
+  accountId: string,
+  registration: Registration
+): Promise<void> {
+  const verification = verifyRegistration(context, accountId, registration);
+  const { registrationInfo } = await verification.catch(rejectPasskey);
   if (registrationInfo?.credential.id !== registration.id) rejectPasskey();
 
   const { id, publicKey, counter } = registrationInfo.credential;
-  const inserted = await database
+  const inserted = await context.database
     .insertInto('passkey')
     .values({
       credential_id: id,

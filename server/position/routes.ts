@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { convertToRefs } from '@/content/versification';
-import { isKnownRef } from '@/lib/bible/canon';
-import { TRANSLATION_IDS, TRANSLATIONS } from '@/lib/bible/translations';
-import type { VerseLocation } from '@/lib/bible/verse';
+import { TRANSLATION_IDS } from '@/lib/bible/translations';
 import { getSession } from '@/server/auth/access';
 import { NO_CONTENT, timestampSchema } from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
+import { isKnownLocation } from './known-location';
 import { findPosition, saveNewestPosition } from './positions';
 
 const positionShape = {
@@ -16,12 +14,6 @@ const positionShape = {
   updatedAt: timestampSchema,
 };
 const positionSchema = z.object(positionShape).meta({ id: 'SyncedPosition' });
-
-function isKnownLocation({ translationId, ...address }: VerseLocation): boolean {
-  if (!Number.isInteger(address.book)) return false;
-  if (address.book < 1 || address.book > TRANSLATIONS[translationId].bookCount) return false;
-  return convertToRefs(translationId, address).every(isKnownRef);
-}
 
 const pushSchema = z
   .object({ ...positionShape, sentAt: timestampSchema })
