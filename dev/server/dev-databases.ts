@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier } from 'pg';
 
 // DATABASE_URL is never read in dev/, so that test logins cannot reach real data.
 const ADMIN_URL = process.env.DEV_DATABASE_URL || 'postgres://postgres@localhost:5432/postgres';
@@ -8,12 +8,7 @@ const DUPLICATE_DATABASE = '42P04';
 async function runAdminStatement(statement: string): Promise<void> {
   const client = new Client({ connectionString: ADMIN_URL, connectionTimeoutMillis: 10_000 });
   try {
-    await client.connect().catch((error: Error & { code?: string }) => {
-      throw new Error(
-        `Cannot connect to PostgreSQL (${error.message || error.code}). Start it, or set ` +
-          'DEV_DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/postgres for a role with CREATEDB.'
-      );
-    });
+    await client.connect();
     await client.query(statement);
   } finally {
     await client.end();
@@ -23,8 +18,12 @@ async function runAdminStatement(statement: string): Promise<void> {
 /** Creates the database on the DEV_DATABASE_URL server if it is missing, and returns its URL. */
 export async function ensureDatabase(name: string): Promise<string> {
   const statement = `create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`;
-  await runAdminStatement(statement).catch((error: unknown) => {
-    if (!(error instanceof DatabaseError && error.code === DUPLICATE_DATABASE)) throw error;
+  await runAdminStatement(statement).catch((error: Error & { code?: string }) => {
+    if (error.code === DUPLICATE_DATABASE) return;
+    throw new Error(
+      `Cannot use PostgreSQL (${error.message || error.code}). Start it, or set ` +
+        'DEV_DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/postgres for a role with CREATEDB.'
+    );
   });
   const url = new URL(ADMIN_URL);
   url.pathname = `/${name}`;
