@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createMember } from '@/dev/server/create-member';
 import { createTemporaryDatabase } from '@/dev/server/dev-databases';
 import { startLocalServer } from '@/dev/server/local-server';
+import { extractSignInCode } from '@/dev/server/sign-in-code';
 import { createSession } from '@/server/auth/sessions';
 
 /** An HTTP client whose calls resolve to `{status, headers, body}` for any status. */
@@ -38,6 +39,14 @@ export function createUniqueEmail() {
   return `${randomUUID()}@example.org`;
 }
 
+/** Signs in with an emailed code, and returns a client with its `account`. */
+export async function signInByCode({ url, anonymous, getLastCode }, email = createUniqueEmail()) {
+  await anonymous.post('/auth/code', { email });
+  const { body } = await anonymous.post('/auth/verify', { email, code: getLastCode(email) });
+  if (!body.token) throw new Error(`Sign-in failed with the code ${body.code}`);
+  return { account: body.user, ...createTestClient(url, body.token) };
+}
+
 /**
  * Starts the real server on a free port, in a database of its own. With `options.databaseUrl` it
  * starts a further instance on an existing database. Other options go to `startLocalServer`.
@@ -64,7 +73,7 @@ export async function startTestServer(options = {}) {
     database,
     sentMails,
     anonymous: createTestClient(url),
-    getLastCode: (email) => sentMails.findLast((mail) => mail.to === email)?.text.match(/\d{6}/)[0],
+    getLastCode: (email) => extractSignInCode(sentMails.findLast((mail) => mail.to === email)),
     /** Returns a signed-in client with its `account`. Options go to `createMember`. */
     async signInMember(memberOptions = {}) {
       const account = await createMember(database, {
