@@ -10,9 +10,10 @@ import type { Reading } from '@/services/reading/reading';
 import type { DeviceStore } from '@/services/storage/stored-state';
 import type { ReadingLog } from '@/services/streak/reading-log';
 import type { BackgroundPlayback } from './background-playback';
+import { estimateRestOfChapterMs, isChapterEnd } from './chapter-end';
+import { createMediaSession } from './media-session';
 import { createSpeaker } from './speaker';
 import type { SpeechEngine } from './speech-engine';
-import { buildMetadata, estimateRestOfChapterMs, isChapterEnd } from './verse-details';
 import { hasVoice } from './voice-lookup';
 
 interface ListenDependencies {
@@ -49,13 +50,17 @@ export function createListen(dependencies: ListenDependencies) {
     onTextSpoken: handleVerseSpoken,
     onFailure: reportMissingVoice,
   });
+  const session = createMediaSession(playback, {
+    onTick: checkDeadlines,
+    onRemotePlay: play,
+    onRemotePause: pauseSpeech,
+  });
   let deadlineInterval: ReturnType<typeof setInterval> | undefined;
   let suspendedSleepMs: number | null = null;
   /** Incremented to cancel a `startOutput` that is still waiting. */
   let startCount = 0;
   /** The language of the voice in use. Undefined until `startOutput` has found one. */
   let activeLanguage: Language | undefined;
-  let isSessionPlaying = false;
   /** Set when the timer stopped at the end of a chapter, so that `play` starts the next one. */
   let isChapterFinished = false;
 
@@ -97,35 +102,26 @@ export function createListen(dependencies: ListenDependencies) {
     isChapterFinished = false;
     if (store.getState().status === 'stopped') return;
     speaker.loadText(formatSpokenText(verse), getLanguage());
-    playback.updateMetadata(buildMetadata(verse));
+    session.showVerse(verse);
     if (activeLanguage === getLanguage()) speaker.resume();
-    else if (isPlaying()) startOutput({ isSessionStarted: false }).catch(stop);
+    else if (isPlaying()) startOutput().catch(stop);
   }
 
-  /** Follows the lock screen. It sends the session no command, whose echo could start a loop. */
-  function handleSessionStatus(isNowPlaying: boolean): void {
-    checkDeadlines();
-    if (isNowPlaying === isSessionPlaying) return;
-    isSessionPlaying = isNowPlaying;
-    if (isNowPlaying) startPlaying({ isSessionStarted: true });
-    else pauseSpeech();
-  }
-
-  async function startOutput({ isSessionStarted }: { isSessionStarted: boolean }): Promise<void> {
+  async function startOutput(): Promise<void> {
     const startId = ++startCount;
     activeLanguage = undefined;
     const [isVoiceInstalled] = await Promise.all([
       hasVoice(speech, getLanguage()),
-      playback.prepare(handleSessionStatus),
+      session.prepare(),
     ]);
     if (startId !== startCount) return;
     if (!isVoiceInstalled) return reportMissingVoice();
-    if (!isSessionStarted) playback.play(buildMetadata(getVerse()));
+    session.play(getVerse());
     activeLanguage = getLanguage();
     speaker.resume();
   }
 
-  function startPlaying(options: { isSessionStarted: boolean }): void {
+  function play(): void {
     if (isPlaying()) return;
     if (isChapterFinished) reading.stepToIndex(getVerse().index + 1).catch(stop);
     if (store.getState().status === 'stopped') {
@@ -137,7 +133,7 @@ export function createListen(dependencies: ListenDependencies) {
       sleepDeadline: computeSleepDeadline(),
     });
     deadlineInterval = setInterval(checkDeadlines, DEADLINE_CHECK_INTERVAL_MS);
-    startOutput(options).catch(stop);
+    startOutput().catch(stop);
   }
 
   function stopOutput(status: 'paused' | 'stopped'): void {
@@ -159,7 +155,7 @@ export function createListen(dependencies: ListenDependencies) {
     if (store.getState().status === 'stopped') return;
     suspendedSleepMs = null;
     stopOutput('stopped');
-    playback.stop();
+    session.stop();
   }
 
   function reportMissingVoice(): void {
@@ -174,11 +170,11 @@ export function createListen(dependencies: ListenDependencies) {
   return {
     store,
     stop,
-    play: () => startPlaying({ isSessionStarted: false }),
+    play,
 
     pause(): void {
       pauseSpeech();
-      playback.pause();
+      session.pause();
     },
 
     /** A timer in minutes counts from now, or else from the next `play`. */

@@ -1,14 +1,5 @@
-import { formatChapterLabel } from '@/lib/bible/ref';
-import { TRANSLATIONS } from '@/lib/bible/translations';
-import type { Verse } from '@/lib/bible/verse';
 import { estimateSpeechDurationMs } from '@/lib/listen/fade';
 import type { VerseView } from '@/services/reading/reading-state';
-import type { PlaybackMetadata } from './background-playback';
-
-export function buildMetadata(verse: Verse): PlaybackMetadata {
-  const { name, language } = TRANSLATIONS[verse.translationId];
-  return { title: formatChapterLabel(verse, language), artist: name };
-}
 
 export function isChapterEnd({ bible, verse }: VerseView): boolean {
   return bible.findChapter(verse)?.lastIndex === verse.index;
