@@ -48,7 +48,6 @@ export function DailyVerseWidget({
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        justifyContent: 'space-between',
         padding: PADDING,
         borderRadius: RADII.card,
         backgroundColor: colors.page,
@@ -63,18 +62,20 @@ export function DailyVerseWidget({
           style={{ ...LABEL_STYLE, letterSpacing: 1, color: colors.accent }}
         />
       )}
-      <TextWidget
-        text={text}
-        allowFontScaling={false}
-        maxLines={maxLines}
-        truncate="END"
-        style={{
-          fontFamily: verse ? FONTS.scripture : FONTS.regular,
-          fontSize,
-          lineHeight,
-          color: colors.text,
-        }}
-      />
+      <FlexWidget style={{ flex: 1, justifyContent: 'center' }}>
+        <TextWidget
+          text={text}
+          allowFontScaling={false}
+          maxLines={maxLines}
+          truncate="END"
+          style={{
+            fontFamily: verse ? FONTS.scripture : FONTS.regular,
+            fontSize,
+            lineHeight,
+            color: colors.text,
+          }}
+        />
+      </FlexWidget>
       {verse && (
         <FlexWidget style={{ flexDirection: 'row' }}>
           <TextWidget

@@ -54,7 +54,8 @@ export function DailyVerseWidget(props: DailyVerseProps, environment: WidgetEnvi
   const isFullColor = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
   const hasBackground =
     !('showsContainerBackground' in environment) || environment.showsContainerBackground;
-  const textColors = isFullColor && hasBackground ? colors : props.palettes.dark;
+  const textColors =
+    isFullColor && hasBackground ? colors : { text: 'white', accent: 'white', muted: 'white' };
   const maxFontSize = family === 'systemLarge' ? 28 : 18;
   const minFontSize = 11;
   const fill = frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'leading' });
