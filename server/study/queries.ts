@@ -20,7 +20,8 @@ export const findEntries = compileQuery<{ refs: Ref[] }, StudyEntry>((database, 
     .innerJoin('study_source', 'study_source.id', 'study_entry.source_id')
     .select(['study_entry.id', 'source_id as sourceId', ...ATTRIBUTION_COLUMNS])
     .select(['start_ref as startRef', 'end_ref as endRef', 'body'])
-    .where('refs', '&&', bind('refs'))
+    // The subquery hides the value from the planner, which would otherwise replan each call.
+    .where('refs', '&&', sql<Ref[]>`(select ${bind('refs')}::text[])`)
     .where('hidden', 'is', false)
     .orderBy('study_entry.verse_count')
     .orderBy('year')

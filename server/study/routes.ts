@@ -1,18 +1,19 @@
-import compress from '@fastify/compress';
 import { z } from 'zod';
 import { createListSchema, createRefListSchema } from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
 import { applyEtag } from './etag';
+import { applyGzip } from './gzip';
 import { findEntries, listSources } from './queries';
 import { studyEntrySchema, studySourceSchema } from './schemas';
 
 const MAX_REF_COUNT = 20;
 
-function addRoutes(server: Server, { database }: ServerContext): void {
+export function registerStudyRoutes(server: Server, { database }: ServerContext): void {
   server.get(
     '/study',
     {
       config: { access: 'public' },
+      onSend: [applyEtag, applyGzip],
       schema: {
         operationId: 'getStudy',
         querystring: z.object({ ref: createRefListSchema(MAX_REF_COUNT) }),
@@ -29,6 +30,7 @@ function addRoutes(server: Server, { database }: ServerContext): void {
     '/sources',
     {
       config: { access: 'public' },
+      onSend: [applyEtag, applyGzip],
       schema: {
         operationId: 'listSources',
         response: { 200: createListSchema(studySourceSchema) },
@@ -36,13 +38,4 @@ function addRoutes(server: Server, { database }: ServerContext): void {
     },
     async () => ({ items: await listSources(database), nextCursor: null })
   );
-}
-
-export function registerStudyRoutes(server: Server, context: ServerContext): void {
-  // The plugin scope keeps compression away from responses that carry tokens.
-  server.register(async (scope) => {
-    scope.addHook('onSend', applyEtag);
-    await scope.register(compress, { encodings: ['gzip'], globalDecompression: false });
-    addRoutes(scope, context);
-  });
 }

@@ -170,6 +170,8 @@ test('GET /sources describes each work', async () => {
 describe.each(['/study?ref=19.23.1', '/sources'])('GET %s', (path) => {
   test.each([
     ['gzip', 'gzip'],
+    ['br, GZIP;q=0.5', 'gzip'],
+    ['gzip; q=0.0', null],
     ['identity', null],
   ])('honours accept-encoding: %s', async (acceptedEncoding, expectedEncoding) => {
     const { headers } = await app.anonymous.get(path, { 'accept-encoding': acceptedEncoding });
