@@ -61,6 +61,8 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
     },
   },
+  // Playwright requires a destructuring pattern, even for a fixture with no dependencies.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   layerRules,
   restrictImports(
     ['index.ts', 'app.config.ts'],
@@ -74,6 +76,7 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          callees: { exclude: ['t', 'formatDate'] },
           'jsx-attributes': {
             include: ['.*[lL]abel', 'accessibilityHint', 'placeholder', 'title', 'message'],
           },
