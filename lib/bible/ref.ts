@@ -39,3 +39,14 @@ export function formatChapterLabel(
 export function formatVerseLabel(address: VerseAddress, language: Language): string {
   return `${formatChapterLabel(address, language)}:${address.verse}`;
 }
+
+/** Returns a label such as "John 3:1–21" or "Leviticus 5:14–6:7". Both ends are in one book. */
+export function formatRangeLabel(
+  start: VerseAddress,
+  end: VerseAddress,
+  language: Language
+): string {
+  const startLabel = formatVerseLabel(start, language);
+  if (start.chapter !== end.chapter) return `${startLabel}–${end.chapter}:${end.verse}`;
+  return start.verse === end.verse ? startLabel : `${startLabel}–${end.verse}`;
+}

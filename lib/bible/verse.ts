@@ -1,4 +1,5 @@
-import { formatRef, formatVerseLabel, type Ref, type VerseAddress } from './ref';
+import { PSALMS } from './books';
+import { formatRef, formatVerseLabel, parseRef, type Ref, type VerseAddress } from './ref';
 import { TRANSLATIONS, type TranslationId } from './translations';
 
 /** A range of UTF-16 offsets into a verse's text. `end` is exclusive. */
@@ -51,4 +52,11 @@ export function pickLocation({
 
 export function isSameLocation(left: VerseLocation, right: VerseLocation): boolean {
   return left.translationId === right.translationId && formatRef(left) === formatRef(right);
+}
+
+/** Adds the ref of a Psalm's title to its first verse, with which the title is shown. */
+export function listRefsWithTitle({ book, verse, ref, refs }: Verse): readonly Ref[] {
+  const address = parseRef(ref);
+  if (book !== PSALMS || verse !== 1 || address?.verse !== 1) return refs;
+  return [...new Set([formatRef({ ...address, verse: 0 }), ...refs])];
 }

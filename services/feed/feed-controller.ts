@@ -1,19 +1,18 @@
 import { createStore } from 'zustand/vanilla';
+import type { Verse } from '@/lib/bible/verse';
 import { createWindow, moveWindow, type PagerWindow, settleWindow } from '@/lib/feed/pager-window';
 import type { Reading } from '@/services/reading/reading';
-import type { VerseView } from '@/services/reading/reading-state';
+import { findNearbyVerse } from '@/services/reading/reading-state';
 
 interface FeedState {
   /** The pager's React key. A new pager cannot deliver the events of the previous one. */
   pagerKey: number;
   window: PagerWindow;
-  /** The verses of this pager, which lag behind the reading state while a jump waits for idle. */
-  view: VerseView;
+  /** The verse of each mounted page, by page index. */
+  verses: ReadonlyMap<number, Verse>;
   /** The latest move that the pager must make, once its target is rendered. */
   command: { slot: number; isAnimated: boolean } | null;
 }
-
-export type FeedController = ReturnType<typeof createFeedController>;
 
 /** How long a change of verse waits for an idle event that may never come. */
 const IDLE_TIMEOUT_MS = 1000;
@@ -23,22 +22,32 @@ export function createFeedController(reading: Reading) {
   let isMoving = false;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let shownNavigationCount = 0;
+  /** Set while the reading state has moved and the pager has yet to follow. */
+  let targetIndex: number | undefined;
+
+  /** Keeps the verse of a page that is still mounted after the loaded range has moved past it. */
+  function collectVerses(window: PagerWindow, previousVerses?: FeedState['verses']) {
+    const verses = new Map<number, Verse>();
+    for (const index of window.mountedPages.values()) {
+      const verse = previousVerses?.get(index) ?? findNearbyVerse(reading.store.getState(), index);
+      if (verse) verses.set(index, verse);
+    }
+    return verses;
+  }
 
   function createFeedState(pagerKey: number): FeedState {
-    const view = reading.store.getState();
-    shownNavigationCount = view.navigationCount;
+    const { verse, bible, navigationCount } = reading.store.getState();
+    shownNavigationCount = navigationCount;
+    targetIndex = undefined;
     // The extra page is the end page.
-    const window = createWindow(view.verse.index, view.bible.verseCount + 1);
-    return { pagerKey, window, view, command: null };
+    const window = createWindow(verse.index, bible.verseCount + 1);
+    return { pagerKey, window, verses: collectVerses(window), command: null };
   }
 
   const store = createStore(() => createFeedState(0));
 
-  /** Pages from the pager to the reading state's verse. Infinite after a direct navigation. */
-  function measureLag(): number {
-    const { verse, bible, navigationCount } = reading.store.getState();
-    if (navigationCount !== shownNavigationCount) return Number.POSITIVE_INFINITY;
-    return verse.index - Math.min(store.getState().window.pageIndex, bible.verseCount - 1);
+  function setWindow(window: PagerWindow, command = store.getState().command): void {
+    store.setState({ window, command, verses: collectVerses(window, store.getState().verses) });
   }
 
   function turnPage(distance: number): void {
@@ -47,45 +56,55 @@ export function createFeedController(reading: Reading) {
     store.setState({ command: { slot: slot + distance, isAnimated: true } });
   }
 
+  /** Only a step to an adjacent verse is followed by turning the page. */
+  function needsNewPager(): boolean {
+    if (reading.store.getState().navigationCount !== shownNavigationCount) return true;
+    return (
+      targetIndex !== undefined && Math.abs(targetIndex - store.getState().window.pageIndex) > 1
+    );
+  }
+
   function followReading(): void {
     clearTimeout(idleTimer);
-    const lag = measureLag();
-    if (lag === 0) return;
+    const { window, pagerKey } = store.getState();
+    if (targetIndex === window.pageIndex && !needsNewPager()) targetIndex = undefined;
+    if (targetIndex === undefined) return;
     if (isMoving) idleTimer = setTimeout(handleIdle, IDLE_TIMEOUT_MS);
-    else if (Math.abs(lag) === 1)
-      turnPage(reading.store.getState().verse.index - store.getState().window.pageIndex);
-    else store.setState(createFeedState(store.getState().pagerKey + 1));
+    else if (needsNewPager()) store.setState(createFeedState(pagerKey + 1));
+    else turnPage(targetIndex - window.pageIndex);
   }
 
   function handleSlotChange(slot: number): void {
-    if (Math.abs(measureLag()) > 1) return;
     const previousWindow = store.getState().window;
     const window = moveWindow(previousWindow, slot);
-    if (window === previousWindow) return;
-    store.setState({ window });
+    if (window === previousWindow || needsNewPager()) return;
+    setWindow(window);
     if (window.pageIndex === previousWindow.pageIndex) return;
-    void reading.stepToIndex(Math.min(window.pageIndex, window.pageCount - 2));
+    targetIndex = undefined;
+    const lastVerseIndex = window.pageCount - 2;
+    void reading.stepToIndex(Math.min(window.pageIndex, lastVerseIndex));
   }
 
   function handleIdle(): void {
     isMoving = false;
     const previousWindow = store.getState().window;
     const window = settleWindow(previousWindow);
-    const command =
-      window.slot === previousWindow.slot ? null : { slot: window.slot, isAnimated: false };
-    store.setState({ window, command });
+    const isRecentered = window.slot !== previousWindow.slot;
+    setWindow(window, isRecentered ? { slot: window.slot, isAnimated: false } : null);
+    if (isRecentered && targetIndex !== undefined) {
+      // A page turn would replace the recentring command and scroll across empty slots.
+      store.setState(createFeedState(store.getState().pagerKey + 1));
+    }
     followReading();
   }
 
   reading.store.subscribe((state, previous) => {
-    if (
-      state.navigationCount === shownNavigationCount &&
-      state.nearbyVerses !== previous.nearbyVerses
-    ) {
-      store.setState({ view: state });
-    }
-    if (state.verse !== previous.verse || state.navigationCount !== previous.navigationCount)
+    if (state.verse !== previous.verse || state.navigationCount !== previous.navigationCount) {
+      targetIndex = state.verse.index;
       followReading();
+    } else if (state.nearbyVerses !== previous.nearbyVerses && !needsNewPager()) {
+      setWindow(store.getState().window);
+    }
   });
 
   return {

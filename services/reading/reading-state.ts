@@ -20,6 +20,8 @@ export interface ReadingState extends VerseView {
   jumpOrigin: JumpOrigin | null;
   /** Incremented whenever `verse` is opened directly instead of reached step by step. */
   navigationCount: number;
+  /** Incremented by each jump, which brings the feed to the front. */
+  jumpCount: number;
 }
 
 export type ReadingStore = StoreApi<ReadingState>;
@@ -63,6 +65,7 @@ export async function loadReadingStore(
     position,
     jumpOrigin: jump?.origin ?? null,
     navigationCount: 0,
+    jumpCount: 0,
   }));
 
   store.subscribe((state, previous) => {

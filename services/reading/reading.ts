@@ -67,7 +67,8 @@ export function createReading(library: Library, store: ReadingStore) {
     /** Shows `verse` without moving the reading position. */
     jumpToVerse: (verse: Verse, jumpOrigin: JumpOrigin) =>
       mutex.runExclusive(async () => {
-        showView(await loadVerseView(library, verse), { jumpOrigin });
+        const view = await loadVerseView(library, verse);
+        showView(view, { jumpOrigin, jumpCount: store.getState().jumpCount + 1 });
       }),
 
     returnFromJump: () =>

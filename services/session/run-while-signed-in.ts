@@ -1,20 +1,29 @@
+import type { SyncWorker } from '@/services/sync/network-task';
 import type { AccountScope, Session } from './session';
 
 export type SignedInScope = AccountScope & { accountId: string };
 
-/** Calls `start` for each signed-in scope, and the function it returns when that scope ends. */
+/**
+ * Starts workers for each signed-in scope, and stops them when that scope ends. Returns a function
+ * that runs the current workers once.
+ */
 export function runWhileSignedIn(
   session: Session,
-  start: (scope: SignedInScope) => () => void
-): void {
-  let stop: (() => void) | undefined;
-  function restart(): void {
-    stop?.();
+  startWorkers: (scope: SignedInScope) => SyncWorker[]
+): () => Promise<void> {
+  let workers: SyncWorker[] = [];
+  function restartWorkers(): void {
+    for (const worker of workers) worker.stop();
     const { scope } = session.store.getState();
-    stop = scope.accountId === null ? undefined : start({ ...scope, accountId: scope.accountId });
+    workers =
+      scope.accountId === null ? [] : startWorkers({ ...scope, accountId: scope.accountId });
   }
   session.store.subscribe((state, previous) => {
-    if (state.scope !== previous.scope) restart();
+    if (state.scope !== previous.scope) restartWorkers();
   });
-  restart();
+  restartWorkers();
+
+  return async () => {
+    await Promise.all(workers.map((worker) => worker.run()));
+  };
 }

@@ -7,8 +7,9 @@ import type { ReadingPosition } from '@/services/reading/stored-position';
 import type { SignedInScope } from '@/services/session/run-while-signed-in';
 import type { DeviceState } from '@/services/storage/schema';
 import type { DeviceStore } from '@/services/storage/stored-state';
-import { createNetworkTask } from './network-task';
+import { startNetworkTask } from './network-task';
 import { pullPosition, pushPosition } from './position-api';
+import type { RetryingTask } from './retrying-task';
 
 type SyncRecord = NonNullable<DeviceState['positionSync']>;
 
@@ -94,35 +95,22 @@ export function createPositionSync({
     });
   }
 
+  function syncAfterReading(task: RetryingTask): () => void {
+    return reading.store.subscribe(({ position, jumpOrigin }, previous) => {
+      const hasRead = position.readAt !== null && position.readAt !== previous.position.readAt;
+      const hasEndedJump = previous.jumpOrigin && !jumpOrigin;
+      // No debounce in the background, where Listen keeps reading and Android stops timers.
+      if (hasRead && deviceStatus.getState().isForeground) task.schedule(PUSH_DEBOUNCE_MS);
+      else if (hasRead || hasEndedJump) void task.run();
+    });
+  }
+
   return {
     store,
 
     /** Syncs with the account of `scope` until `stop` is called. */
-    start(scope: SignedInScope) {
-      const abortController = new AbortController();
-      const task = createNetworkTask(deviceStatus, () =>
-        syncPosition(scope, abortController.signal)
-      );
-      const unsubscribe = reading.store.subscribe((state, previous) => {
-        if (state.position.readAt !== null && state.position.readAt !== previous.position.readAt) {
-          // Timers stop in the background on Android, where Listen keeps reading.
-          if (deviceStatus.getState().isForeground) task.schedule(PUSH_DEBOUNCE_MS);
-          else void task.run();
-        } else if (previous.jumpOrigin && !state.jumpOrigin) {
-          void task.run();
-        }
-      });
-      void task.run();
-      return {
-        run: task.run,
-        stop(): void {
-          abortController.abort();
-          unsubscribe();
-          task.stop();
-          store.setState({ conflict: null });
-        },
-      };
-    },
+    start: (scope: SignedInScope) =>
+      startNetworkTask(deviceStatus, (signal) => syncPosition(scope, signal), syncAfterReading),
 
     /** The chosen position becomes the newest one. */
     async resolveConflict(choice: 'remote' | 'local'): Promise<void> {

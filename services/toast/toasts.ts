@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { formatError } from '@/services/language/format';
 
 export interface Toast {
   message: string;
@@ -10,6 +11,10 @@ export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: n
 
 export function showToast(message: string, action?: Toast['action']): void {
   toastStore.setState({ toast: { message, action } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(formatError(error));
 }
 
 export function hideToast(): void {

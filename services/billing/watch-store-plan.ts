@@ -1,0 +1,18 @@
+import { hasAccess } from '@/lib/plans/plan';
+import type { DeviceStatusStore } from '@/services/device/device-status';
+import type { Access } from './access';
+
+const LAUNCH_TIMEOUT_MS = 3000;
+
+/** Keeps the store's plan current. Launch waits for the store only if the known plan has run out. */
+export async function watchStorePlan(
+  access: Access,
+  deviceStatus: DeviceStatusStore
+): Promise<void> {
+  deviceStatus.subscribe(({ isForeground }) => {
+    if (isForeground) void access.refreshStorePlan();
+  });
+  const refresh = access.refreshStorePlan();
+  if (hasAccess(access.store.getState().plan, { now: Date.now(), isConfirmed: true })) return;
+  await Promise.race([refresh, new Promise((resolve) => setTimeout(resolve, LAUNCH_TIMEOUT_MS))]);
+}

@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { TranslationId } from '@/lib/bible/translations';
+import { BUNDLED_TRANSLATION_IDS, getBibleAsset } from './bible-assets';
+import type { DatabaseOpener, SqlDatabase } from './sql-database';
+
+/** Backups skip the cache directory, and the system may purge it. */
+function ensureCacheDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'databases');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+async function openBibleDatabase(translationId: TranslationId): Promise<SqlDatabase> {
+  const { asset, md5 } = getBibleAsset(translationId);
+  const directory = ensureCacheDirectory();
+  const file = new File(directory, `${translationId}.db`);
+  // One comparison covers a missing, half-copied, damaged or outdated file.
+  if (file.md5 !== md5) {
+    const { localUri } = await asset.downloadAsync();
+    if (!localUri) throw new Error(`The asset of translation ${translationId} has no local URI`);
+    await new File(localUri).copy(file, { overwrite: true });
+  }
+  return openDatabaseAsync(file.name, undefined, directory.uri);
+}
+
+export const phoneDatabaseOpener: DatabaseOpener = {
+  bundledTranslationIds: BUNDLED_TRANSLATION_IDS,
+  openBibleDatabase,
+  openReaderDatabase: () => openDatabaseAsync('reader.db'),
+  openCacheDatabase: () => openDatabaseAsync('cache.db', undefined, ensureCacheDirectory().uri),
+};
