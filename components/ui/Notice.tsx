@@ -1,0 +1,38 @@
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { formatError } from '@/services/language/format';
+import { RADII, SIZES, SPACING } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** An inline message, which screen readers announce. */
+export function Notice({
+  message,
+  icon = 'alert-circle-outline',
+}: {
+  message: string;
+  icon?: IconName;
+}) {
+  useAnnouncement(message);
+  return (
+    <Row role="alert" gap="sm" style={useStyles().notice}>
+      <Icon name={icon} color="accent" size={SIZES.smallIcon} />
+      <Text variant="caption">{message}</Text>
+    </Row>
+  );
+}
+
+export function ErrorNotice({ error }: { error: unknown }) {
+  return error ? <Notice message={formatError(error)} /> : null;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+    borderColor: colors.accent,
+  },
+}));
