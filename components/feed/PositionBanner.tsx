@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useReading } from '@/hooks/bible/use-reading';
+import { formatLocationLabel } from '@/lib/bible/verse';
+import { CONTENT_COLUMN, SIZES, SPACING } from '@/theme/tokens';
+
+interface BannerProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  onDismiss(): void;
+}
+
+function Banner({ icon, label, onPress, onDismiss }: BannerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row style={styles.container}>
+      <Row fill style={styles.banner}>
+        <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+          <Icon name={icon} color="onAccent" size={SIZES.smallIcon} />
+          <Text variant="label" color="onAccent">
+            {label}
+          </Text>
+        </Touchable>
+        <IconButton
+          icon="close"
+          color="onAccent"
+          size={SIZES.smallIcon}
+          label={t('feed.readOnFromHere')}
+          onPress={onDismiss}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+/** Offers the way back from a jump, or else a newer position from another device. */
+export function PositionBanner() {
+  const { t } = useTranslation();
+  const { reading, positionSync } = useRuntime();
+  const returnPosition = useReading((state) => (state.jumpOrigin ? state.position : undefined));
+  const conflict = useStore(positionSync.store, (state) => state.conflict);
+
+  if (returnPosition) {
+    return (
+      <Banner
+        icon="return-up-back"
+        label={t('feed.backToPosition', { reference: formatLocationLabel(returnPosition) })}
+        onPress={reading.returnFromJump}
+        onDismiss={reading.keepCurrentVerse}
+      />
+    );
+  }
+  if (conflict?.cause !== 'while_reading') return null;
+  return (
+    <Banner
+      icon="phone-portrait-outline"
+      label={t('sync.offer', { reference: formatLocationLabel(conflict.location) })}
+      onPress={() => positionSync.resolveConflict('remote')}
+      onDismiss={() => positionSync.resolveConflict('local')}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+  banner: { borderRadius: SIZES.touchTarget / 2, backgroundColor: colors.accent },
+  action: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+}));

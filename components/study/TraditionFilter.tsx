@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Pill } from '@/components/ui/Pill';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatTradition } from '@/services/study/traditions';
+import { SPACING } from '@/theme/tokens';
+
+interface TraditionFilterProps {
+  traditions: readonly string[];
+  /** Null selects all traditions. */
+  selectedTradition: string | null;
+  onSelect(tradition: string | null): void;
+}
+
+export function TraditionFilter({ traditions, selectedTradition, onSelect }: TraditionFilterProps) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={t('study.filter')}
+      contentContainerStyle={styles.chips}
+    >
+      {[null, ...traditions].map((tradition) => (
+        <Touchable
+          key={tradition}
+          role="radio"
+          aria-checked={tradition === selectedTradition}
+          onPress={() => onSelect(tradition)}
+        >
+          <Pill
+            label={tradition === null ? t('study.allTraditions') : formatTradition(tradition)}
+            isFilled={tradition === selectedTradition}
+          />
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useStore } from 'zustand';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useAccountScope } from '@/hooks/account/use-account-scope';
+import type { Prayer, Voice } from '@/lib/community/posts';
+import { findTextProblem, normalizeUserText, TEXT_LIMITS } from '@/lib/text/user-text';
+import { hasErrorCode } from '@/services/api/request-error';
+import type { Draft } from '@/services/storage/schema';
+import type { PostFeed } from './use-post-feed';
+
+const EMPTY_DRAFT: Draft = { id: '', body: '', nameShown: '' };
+
+export type ComposerState = Omit<ReturnType<typeof useComposer>, 'pendingPost'>;
+
+/** The stored draft of a feed, and its delivery. The draft stays until the server confirms it. */
+export function useComposer<Item extends Voice | Prayer>({ source, overlay }: PostFeed<Item>) {
+  const { deviceStore, syncNow } = useRuntime();
+  const { client, accountStore } = useAccountScope();
+  const draft = useStore(accountStore, (state) => state.drafts[source.draftKey] ?? EMPTY_DRAFT);
+
+  /** An edit makes a new id, because the server answers a known id with the text it already has. */
+  function editDraft(changes: Partial<Draft>): void {
+    const editedDraft = { ...draft, ...changes, id: randomUUID() };
+    accountStore.setState(({ drafts }) => ({
+      drafts: { ...drafts, [source.draftKey]: editedDraft },
+    }));
+  }
+
+  async function sendPost({ id, body, nameShown }: Item): Promise<Item> {
+    const createPost = () => source.createPost(client, { id, body, nameShown });
+    const { data } = await createPost().catch((error: unknown) => {
+      if (!hasErrorCode(error, 'plan_required')) throw error;
+      // A purchase or renewal may not have reached the server yet.
+      return syncNow().then(createPost);
+    });
+    return data;
+  }
+
+  const delivery = useMutation({
+    mutationFn: sendPost,
+    onSuccess(post) {
+      overlay.addPost(post);
+      const { [source.draftKey]: sentDraft, ...drafts } = accountStore.getState().drafts;
+      if (sentDraft?.id === post.id) accountStore.setState({ drafts });
+    },
+    onError(error) {
+      // The id belongs to a post that was delivered and then deleted.
+      if (hasErrorCode(error, 'conflict')) editDraft({});
+    },
+  });
+
+  return {
+    draft,
+    error: delivery.error,
+    isSending: delivery.isPending,
+    pendingPost: delivery.isPending ? delivery.variables : undefined,
+    canSubmit:
+      !delivery.isPending &&
+      findTextProblem(draft.body, TEXT_LIMITS.post) === undefined &&
+      findTextProblem(draft.nameShown, TEXT_LIMITS.name) !== 'too_long',
+
+    changeDraft(changes: Partial<Draft>): void {
+      editDraft(changes);
+      if (delivery.isError) delivery.reset();
+    },
+
+    submitDraft(): void {
+      const displayName = deviceStore.getState().account?.displayName ?? '';
+      delivery.mutate(
+        source.createPendingPost({
+          id: draft.id,
+          body: normalizeUserText(draft.body),
+          nameShown: normalizeUserText(draft.nameShown) || displayName,
+          createdAt: new Date().toISOString(),
+          isMine: true,
+          status: 'visible',
+        })
+      );
+    },
+  };
+}
