@@ -1,0 +1,32 @@
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+import { createApp } from '@/app/create-app';
+import { expoAudioPlayback } from '@/services/listen/expo-audio-playback';
+import { createLocalBilling } from './billing/local-billing';
+import { BrowserPager } from './browser/BrowserPager';
+import { browserDatabaseOpener } from './browser/database-opener';
+import { readDevSetting } from './browser/dev-settings';
+import { browserLinkSource } from './browser/link-source';
+import { shareText } from './browser/share-text';
+import { browserSpeechEngine } from './browser/speech-engine';
+import { browserTokenStore } from './browser/token-store';
+import { browserWidgetPublisher } from './browser/widget-publisher';
+
+registerRootComponent(
+  createApp({
+    apiUrl: readDevSetting('api-url') ?? 'http://127.0.0.1:3000',
+    supportEmail: 'support@example.org',
+    Pager: BrowserPager,
+    SheetTextInput: TextInput,
+    databases: browserDatabaseOpener,
+    tokenStore: browserTokenStore,
+    links: browserLinkSource,
+    billing: createLocalBilling(),
+    speech: browserSpeechEngine,
+    playback: expoAudioPlayback,
+    widgets: browserWidgetPublisher,
+    crashReporter: { reportError: (error, source) => console.error(`[${source}]`, error) },
+    focusScreenReader: (view) => view.focus(),
+    shareText,
+  })
+);

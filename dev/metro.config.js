@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const phoneConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+// expo-sqlite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
