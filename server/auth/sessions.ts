@@ -31,30 +31,43 @@ export async function createSession(database: Database, accountId: string): Prom
   return token;
 }
 
-const selectSession = compileQuery((database, bind: Bind<{ tokenHash: Buffer }>) =>
+const selectSessions = compileQuery((database, bind: Bind<{ tokenHashes: Buffer[] }>) =>
   database
     .selectFrom('session')
     .innerJoin('account', 'account.id', 'session.account_id')
-    .select([...ACCOUNT_COLUMNS, IS_RENEWAL_DUE.as('isRenewalDue')])
-    .where('token_hash', '=', bind('tokenHash'))
+    .select([...ACCOUNT_COLUMNS, 'token_hash as tokenHash', IS_RENEWAL_DUE.as('isRenewalDue')])
+    .where('token_hash', '=', database.fn.any(bind('tokenHashes')))
     .where('session.expires_at', '>', NOW)
 );
 
-/** Looks up `token` and extends its expiry. */
-export async function findSession(database: Database, token: string): Promise<Session | undefined> {
-  const tokenHash = hashText(token);
-  const [row] = await selectSession(database, { tokenHash });
-  if (!row) return undefined;
+async function renewSession(database: Database, tokenHash: Buffer): Promise<void> {
+  await database
+    .updateTable('session')
+    .set({ expires_at: IDLE_EXPIRY })
+    .where('token_hash', '=', tokenHash)
+    .execute();
+}
 
-  const { isRenewalDue, ...account } = row;
-  if (isRenewalDue) {
-    await database
-      .updateTable('session')
-      .set({ expires_at: IDLE_EXPIRY })
-      .where('token_hash', '=', tokenHash)
-      .execute();
+/** Looks up each of `tokens`, in order, and extends the expiry of the valid ones. */
+export async function findSessions(
+  database: Database,
+  tokens: string[]
+): Promise<(Session | undefined)[]> {
+  const tokenHashes = tokens.map(hashText);
+  const rows = await selectSessions(database, { tokenHashes });
+  const dueRows = rows.filter((row) => row.isRenewalDue);
+  await Promise.all(dueRows.map((row) => renewSession(database, row.tokenHash)));
+
+  const sessionsByHash = new Map<string, Session>();
+  for (const { tokenHash, isRenewalDue: _isRenewalDue, ...account } of rows) {
+    sessionsByHash.set(tokenHash.toString('hex'), { tokenHash, account });
   }
-  return { tokenHash, account };
+  return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash.toString('hex')));
+}
+
+export async function findSession(database: Database, token: string): Promise<Session | undefined> {
+  const [session] = await findSessions(database, [token]);
+  return session;
 }
 
 export async function deleteSession(database: Database, { tokenHash }: Session): Promise<void> {

@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { ageRows, findTablesContaining } from '@/__tests__/support/database';
-import { getOutcome } from '@/__tests__/support/responses';
-import { signInByCode, startTestServer } from '@/__tests__/support/test-server';
+import { getOutcome, sendInParallel } from '@/__tests__/support/responses';
+import { createTestClient, signInByCode, startTestServer } from '@/__tests__/support/test-server';
 
 const testServer = await startTestServer();
 const { database, anonymous, signInMember } = testServer;
@@ -26,6 +26,13 @@ test('use extends a token', async () => {
   await member.get('/me');
   await ageRows(database, 'session', '89 days');
   expect(getOutcome(await member.get('/me'))).toBe(200);
+});
+
+test('each of many parallel requests gets the account of its own token', async () => {
+  const members = await sendInParallel(10, () => signInMember());
+  const clients = [...members, createTestClient(testServer.url, 'unknown'), ...members];
+  const responses = await Promise.all(clients.map((client) => client.get('/me')));
+  expect(responses.map(({ body }) => body.id)).toEqual(clients.map(({ account }) => account?.id));
 });
 
 test('sign-out ends only the token that sends it', async () => {
