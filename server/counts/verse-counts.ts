@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Ref } from '@/lib/bible/ref';
+import { type Bind, compileQuery } from '@/server/database/compiled-query';
 import type { Database } from '@/server/database/database';
-import { isVisibleTo } from '@/server/posts/visibility';
+import { isVisibleTo, type ViewerId } from '@/server/posts/visibility';
 
 export const verseCountsSchema = z
   .object({ ref: z.string(), amenCount: z.int(), voiceCount: z.int(), amen: z.boolean() })
@@ -11,32 +12,48 @@ export const verseCountsSchema = z
 type VerseCounts = z.infer<typeof verseCountsSchema>;
 
 /**
- * Returns one item for each of `refs`, in order. `voice_count` holds what a signed-out reader is
- * counted, so only the posts of the viewer and of the accounts they block can correct it.
+ * Counts the Voices on `request.ref` that the viewer sees. `voice_count` has the public total, and
+ * only the posts of the viewer and of the accounts they block can differ from it.
  */
-export async function getVerseCounts(
+function countVisibleVoices(viewerId: ViewerId) {
+  return sql<number>`coalesce((
+    select total + (
+      select coalesce(sum(${isVisibleTo(viewerId)}::integer - (status = 'visible')::integer), 0)
+      from post
+      where topic = request.ref and author_id = any(array(
+        select blocked_id from block where blocker_id = ${viewerId} union all select ${viewerId}
+      ))
+    )
+    from voice_count where ref = request.ref
+  ), 0)`;
+}
+
+// The subquery around `refs` hides their number from the planner, so that one plan is reused.
+const selectCounts = compileQuery(
+  (database, bind: Bind<{ viewerId: string | null; refs: Ref[] }>) => {
+    const refs = sql<{ ref: Ref; ordinal: number }>`
+      unnest((select ${bind('refs')}::text[])) with ordinality`;
+    return database
+      .selectFrom(refs.as<'request'>(sql`request (ref, ordinal)`))
+      .select([
+        'ref',
+        countVisibleVoices(bind('viewerId')).as('voiceCount'),
+        sql<number>`coalesce(
+          (select total from amen_count where ref = request.ref), 0
+        )`.as('amenCount'),
+        sql<boolean>`(
+          select true from amen where account_id = ${bind('viewerId')} and ref = request.ref
+        ) is true`.as('amen'),
+      ])
+      .orderBy('ordinal');
+  }
+);
+
+/** Returns one item for each of `refs`, in order. */
+export function getVerseCounts(
   database: Database,
   viewerId: string | null,
   refs: Ref[]
 ): Promise<VerseCounts[]> {
-  const { rows } = await sql<VerseCounts>`
-    with correction as (
-      select topic as ref,
-        sum(${isVisibleTo(viewerId)}::integer - (status = 'visible')::integer) as total
-      from post
-      where topic = any(${refs}) and author_id = any(array(
-        select blocked_id from block where blocker_id = ${viewerId} union all select ${viewerId}
-      ))
-      group by topic
-    )
-    select request.ref,
-      coalesce((select total from amen_count where ref = request.ref), 0) as "amenCount",
-      coalesce((select total from voice_count where ref = request.ref), 0)
-        + coalesce(correction.total, 0) as "voiceCount",
-      exists (select from amen where account_id = ${viewerId} and ref = request.ref) as amen
-    from unnest(${refs}::text[]) with ordinality as request (ref, ordinal)
-    left join correction on correction.ref = request.ref
-    order by request.ordinal
-  `.execute(database);
-  return rows;
+  return selectCounts(database, { viewerId, refs });
 }

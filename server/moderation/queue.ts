@@ -10,6 +10,7 @@ import type { Database } from '@/server/database/database';
 import { timestampSchema } from '@/server/http/schemas';
 import { createPage } from '@/server/posts/read-posts';
 import { createCursorSchema } from '@/server/posts/schemas';
+import { formatTimestamp } from '@/server/posts/timestamps';
 
 // A commentary entry can have 99,000 characters. Its verse's Study screen shows all of them.
 const MAX_EXCERPT_LENGTH = 2000;
@@ -48,7 +49,7 @@ export async function listQueue(database: Database, cursor: string | undefined) 
         json_agg(json_build_object(
           'reason', reason,
           'note', note,
-          'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+          'createdAt', ${formatTimestamp('created_at')}
         ) order by id) as reports
       from report
       where state = 'open'

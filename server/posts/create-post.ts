@@ -1,42 +1,49 @@
 import type { Account } from '@/server/account/account';
+import { type Bind, compileQuery } from '@/server/database/compiled-query';
 import { ApiError } from '@/server/http/api-error';
 import type { ServerContext } from '@/server/http/server-context';
 import { consumeRateLimit } from '@/server/rate-limit/rate-limit';
 import { assertTextAllowed } from '@/server/text-filter/text-filter';
 import { assertCanPost } from './permissions';
-import { createPostChange, type PostChange } from './post-change';
-import { findVisiblePost, type PostKey } from './read-posts';
+import { createPostChange } from './post-change';
+import { findVisiblePost, getViewerColumns, POST_COLUMNS, type PostKey } from './read-posts';
 
 export const POST_RATE_LIMIT = { name: 'posts', maxCount: 30, windowSeconds: 10 * 60 };
 
-export interface NewPost extends PostKey {
+interface NewPost extends PostKey {
   topic: string;
   body: string;
   /** Defaults to the author's display name. */
   nameShown?: string;
 }
 
-/** Inserts nothing, and returns no change, if `post.id` is in use. */
-async function insertPost(
-  context: ServerContext,
-  author: Account,
-  { nameShown, ...post }: NewPost
-): Promise<PostChange[]> {
+const insertPost = compileQuery(
+  (database, bind: Bind<NewPost & { authorId: string; name: string | null }>) =>
+    database
+      .insertInto('post')
+      .values({
+        id: bind('id'),
+        type: bind('type'),
+        topic: bind('topic'),
+        body: bind('body'),
+        author_id: bind('authorId'),
+        name_shown: bind('name'),
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning([...POST_COLUMNS, ...getViewerColumns(bind('authorId'))])
+);
+
+/** Returns undefined if `newPost.id` is in use. */
+async function checkAndInsertPost(context: ServerContext, author: Account, newPost: NewPost) {
   await assertCanPost(context, author);
-  const name = nameShown ?? author.displayName;
-  assertTextAllowed({ nameShown: name, body: post.body });
+  const name = newPost.nameShown ?? author.displayName;
+  assertTextAllowed({ nameShown: name, body: newPost.body });
 
   return context.database.transaction().execute(async (transaction) => {
-    const inserted = await transaction
-      .insertInto('post')
-      .values({ ...post, author_id: author.id, name_shown: name })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning(['id', 'topic'])
-      .executeTakeFirst();
-    if (!inserted) return [];
+    const [post] = await insertPost(transaction, { ...newPost, authorId: author.id, name });
     // Counting after the insert exempts parallel retries. Exceeding the limit rolls it back.
-    await consumeRateLimit(transaction, POST_RATE_LIMIT, author.id);
-    return [createPostChange({ ...inserted, status: 'deleted' })];
+    if (post) await consumeRateLimit(transaction, POST_RATE_LIMIT, author.id);
+    return post;
   });
 }
 
@@ -45,10 +52,13 @@ export async function createPost(context: ServerContext, author: Account, newPos
   const storedPost = await findVisiblePost(context.database, author.id, newPost);
   if (storedPost?.isMine) return { post: storedPost, changes: [] };
 
-  const changes = await insertPost(context, author, newPost);
-  const post = await findVisiblePost(context.database, author.id, newPost);
-  if (!post?.isMine) {
-    throw new ApiError('conflict', `The id ${newPost.id} belongs to a deleted or different post.`);
+  const post = await checkAndInsertPost(context, author, newPost);
+  if (post) {
+    const change = createPostChange({ id: post.id, topic: newPost.topic, status: 'deleted' });
+    return { post, changes: [change] };
   }
-  return { post, changes };
+
+  const parallelPost = await findVisiblePost(context.database, author.id, newPost);
+  if (parallelPost?.isMine) return { post: parallelPost, changes: [] };
+  throw new ApiError('conflict', `The id ${newPost.id} belongs to a deleted or different post.`);
 }

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { POST_PAGE_SIZE, type PostStatus, type PostType } from '@/lib/community/posts';
+import { type Bind, compileQuery } from '@/server/database/compiled-query';
 import type { Database } from '@/server/database/database';
 import { ApiError } from '@/server/http/api-error';
+import { formatTimestamp } from './timestamps';
 import { isVisibleTo, type ViewerId } from './visibility';
 
 export interface PostKey {
@@ -18,9 +20,9 @@ export const POST_COLUMNS = [
   'post.id',
   'post.topic as ref',
   'post.body',
-  'post.created_at as createdAt',
   'post.is_answered as isAnswered',
   'post.prayed_count as prayedCount',
+  formatTimestamp('post.created_at').as('createdAt'),
   // A post that passes `isVisibleTo` has a name and is not deleted.
   sql<string>`post.name_shown`.as('nameShown'),
   sql<PostStatus>`post.status`.as('status'),
@@ -30,20 +32,25 @@ export const POST_COLUMNS = [
 export function getViewerColumns(viewerId: ViewerId) {
   return [
     sql<boolean>`post.author_id = ${viewerId}`.as('isMine'),
-    sql<boolean>`post.prayed_count > 0 and exists (
-      select from prayed where prayed.account_id = ${viewerId} and prayed.post_id = post.id
-    )`.as('hasPrayed'),
+    // With `exists`, PostgreSQL may read all of the viewer's rows instead of looking up one.
+    sql<boolean>`post.prayed_count > 0 and (
+      select true from prayed where prayed.account_id = ${viewerId} and prayed.post_id = post.id
+    ) is true`.as('hasPrayed'),
   ] as const;
 }
 
-export function findVisiblePost(database: Database, viewerId: string, { type, id }: PostKey) {
-  return database
+const selectVisiblePost = compileQuery((database, bind: Bind<PostKey & { viewerId: string }>) =>
+  database
     .selectFrom('post')
-    .select([...POST_COLUMNS, ...getViewerColumns(viewerId)])
-    .where('id', '=', id)
-    .where('type', '=', type)
-    .where(isVisibleTo(viewerId))
-    .executeTakeFirst();
+    .select([...POST_COLUMNS, ...getViewerColumns(bind('viewerId'))])
+    .where('id', '=', bind('id'))
+    .where('type', '=', bind('type'))
+    .where(isVisibleTo(bind('viewerId')))
+);
+
+export async function findVisiblePost(database: Database, viewerId: string, { type, id }: PostKey) {
+  const [post] = await selectVisiblePost(database, { viewerId, type, id });
+  return post;
 }
 
 export async function getVisiblePost(database: Database, viewerId: string, key: PostKey) {
@@ -59,6 +66,31 @@ export function createPage<Row>(rows: Row[], formatCursor: (row: Row) => string)
   return { items, nextCursor: lastItem ? formatCursor(lastItem) : null };
 }
 
+// Reads at most one page from the index for each topic. The subqueries hide the topics and the limit
+// from the planner. Otherwise it would plan every request anew, and where it expects less than a
+// page it could sort a whole topic, which is slow on the few topics that have most of the posts.
+const selectPage = compileQuery(
+  (database, bind: Bind<{ viewerId: string; topics: string[]; cursor: number }>) => {
+    const topics = sql<{ topic: string }>`unnest((select ${bind('topics')}::text[]))`;
+    const rowLimit = sql<number>`(select ${sql.lit(POST_PAGE_SIZE + 1)})`;
+    return database
+      .selectFrom(topics.as<'request'>(sql`request (topic)`))
+      .crossJoinLateral(({ selectFrom }) =>
+        selectFrom('post')
+          .selectAll('post')
+          .whereRef('post.topic', '=', 'request.topic')
+          .where('sequence_number', '<', bind('cursor'))
+          .where(isVisibleTo(bind('viewerId')))
+          .orderBy('sequence_number', 'desc')
+          .limit(rowLimit)
+          .as('post')
+      )
+      .select([...POST_COLUMNS, ...getViewerColumns(bind('viewerId')), 'sequence_number'])
+      .orderBy('sequence_number', 'desc')
+      .limit(rowLimit);
+  }
+);
+
 /** Returns one page of the posts in `topics`, newest first. */
 export async function listPosts(
   database: Database,
@@ -66,24 +98,10 @@ export async function listPosts(
   topics: string[],
   cursor: string | undefined
 ) {
-  const rowLimit = sql.lit(POST_PAGE_SIZE + 1);
-  const topicRows = sql.join(topics.map((topic) => sql`(${topic})`));
-  // The lateral join reads at most one page from the index for each topic, however large it is.
-  const rows = await database
-    .selectFrom(sql<{ topic: string }>`(values ${topicRows})`.as<'request'>(sql`request (topic)`))
-    .crossJoinLateral(({ selectFrom }) =>
-      selectFrom('post')
-        .selectAll('post')
-        .whereRef('post.topic', '=', 'request.topic')
-        .where('sequence_number', '<', cursor ? Number(cursor) : Number.MAX_SAFE_INTEGER)
-        .where(isVisibleTo(viewerId))
-        .orderBy('sequence_number', 'desc')
-        .limit(rowLimit)
-        .as('post')
-    )
-    .select([...POST_COLUMNS, ...getViewerColumns(viewerId), 'sequence_number'])
-    .orderBy('sequence_number', 'desc')
-    .limit(rowLimit)
-    .execute();
+  const rows = await selectPage(database, {
+    viewerId,
+    topics,
+    cursor: cursor ? Number(cursor) : Number.MAX_SAFE_INTEGER,
+  });
   return createPage(rows, (row) => String(row.sequence_number));
 }

@@ -13,10 +13,12 @@ export interface AdapterConnection {
 /** A connection that only listens would not notice a network failure, so this one pings. */
 function createListenerClient(pool: Pool): Client {
   const client = new Client(pool.options);
-  const pingTimer = setTimeout(() => {
-    client.query('select 1').catch(() => destroyClient(client));
-  }, PING_INTERVAL_MS).unref();
-  client.on('drain', () => pingTimer.refresh());
+  const sendPing = () => client.query('select 1').catch(() => destroyClient(client));
+  let pingTimer: ReturnType<typeof setTimeout> | undefined;
+  client.on('drain', () => {
+    clearTimeout(pingTimer);
+    pingTimer = setTimeout(sendPing, PING_INTERVAL_MS);
+  });
   client.on('error', () => destroyClient(client));
   client.on('end', () => clearTimeout(pingTimer));
   return client;

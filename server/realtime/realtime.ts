@@ -96,7 +96,7 @@ export function registerRealtime(server: Server, context: ServerContext): void {
     );
   }
   io.on('sessions:ended', (accountId) => checkSessions(getAccountRoom(accountId)));
-  const sessionTimer = setInterval(checkSessions, SESSION_CHECK_INTERVAL_MS).unref();
+  const sessionTimer = setInterval(checkSessions, SESSION_CHECK_INTERVAL_MS);
   server.addHook('onClose', async () => clearInterval(sessionTimer));
 
   server.decorate('realtime', {

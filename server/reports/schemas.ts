@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { REPORT_REASONS, REPORT_TARGET_TYPES } from '@/lib/community/posts';
 import { findTextProblem, TEXT_LIMITS } from '@/lib/text/user-text';
-import { createUserTextSchema } from '@/server/http/schemas';
+import { createBoundedStringSchema, createUserTextSchema } from '@/server/http/schemas';
 
 /** A blank note parses to null. */
-const noteSchema = z
-  .string()
+const noteSchema = createBoundedStringSchema(
+  TEXT_LIMITS.reportNote,
+  `must have at most ${TEXT_LIMITS.reportNote} characters`
+)
   .transform((note) => (findTextProblem(note, TEXT_LIMITS.reportNote) === 'empty' ? null : note))
   .pipe(createUserTextSchema(TEXT_LIMITS.reportNote).nullable());
 
