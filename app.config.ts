@@ -2,6 +2,9 @@
 import 'tsx/cjs';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { LANGUAGES } from './lib/text/language';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
 import { findFirebaseFiles } from './plugins/firebase-files';
 import { COLORS } from './theme/colors';
 import { WIDGET_NAME } from './widgets/widget-name';
@@ -25,10 +28,7 @@ const PLUGINS: Plugins = [
     },
   ],
   './plugins/with-backup-rules.ts',
-  [
-    './plugins/with-widgets.ts',
-    { name: WIDGET_NAME, displayName: 'Daily verse', description: 'A verse for each day' },
-  ],
+  ['./plugins/with-widgets.ts', { name: WIDGET_NAME, catalogs: { en, es, fr } }],
 ];
 
 const FIREBASE_PLUGINS: Plugins = [

@@ -1,10 +1,21 @@
-import { type ConfigPlugin, withEntitlementsPlist, withPlugins } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withEntitlementsPlist,
+  withPlugins,
+  withStringsXml,
+} from 'expo/config-plugins';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
+import type { Language } from '@/lib/text/language';
+
+interface Catalog {
+  today: { dailyVerse: string };
+  widget: { description: string };
+}
 
 interface WidgetOptions {
   name: string;
-  displayName: string;
-  description: string;
+  catalogs: Record<Language, Catalog>;
 }
 
 /** The shortest period that Android allows. */
@@ -17,7 +28,27 @@ const withoutPushEntitlement: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-const withWidgets: ConfigPlugin<WidgetOptions> = (config, { name, displayName, description }) => {
+function buildAndroidStrings({ today, widget }: Catalog) {
+  return { widget_label: today.dailyVerse, widget_description: widget.description };
+}
+
+/** Translates the widget's entry in Android's widget picker. */
+const withAndroidStrings: ConfigPlugin<WidgetOptions['catalogs']> = (config, catalogs) => {
+  for (const [language, catalog] of Object.entries(catalogs)) {
+    config.locales = { ...config.locales, [language]: { android: buildAndroidStrings(catalog) } };
+  }
+  return withStringsXml(config, (modConfig) => {
+    const defaultItems = Object.entries(buildAndroidStrings(catalogs.en)).map(([name, value]) =>
+      AndroidConfig.Resources.buildResourceItem({ name, value })
+    );
+    modConfig.modResults = AndroidConfig.Strings.setStringItem(defaultItems, modConfig.modResults);
+    return modConfig;
+  });
+};
+
+const withWidgets: ConfigPlugin<WidgetOptions> = (config, { name, catalogs }) => {
+  const displayName = catalogs.en.today.dailyVerse;
+  const { description } = catalogs.en.widget;
   const supportedFamilies = [
     'systemSmall',
     'systemMedium',
@@ -39,8 +70,8 @@ const withWidgets: ConfigPlugin<WidgetOptions> = (config, { name, displayName, d
     widgets: [
       {
         name,
-        label: displayName,
-        description,
+        label: '@string/widget_label',
+        description: '@string/widget_description',
         minWidth: '180dp',
         minHeight: '110dp',
         targetCellWidth: 4,
@@ -54,6 +85,7 @@ const withWidgets: ConfigPlugin<WidgetOptions> = (config, { name, displayName, d
   // Mods run in reverse order, so an earlier plugin sees the results of the later ones.
   return withPlugins(config, [
     withoutPushEntitlement,
+    [withAndroidStrings, catalogs],
     ['expo-widgets', iosOptions],
     ['react-native-android-widget', androidOptions],
   ]);

@@ -1,10 +1,8 @@
 import { transformFileSync } from '@babel/core';
-import { beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppRegistry, NativeModules, Platform } from 'react-native';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { selectDailyRef } from '@/lib/daily/daily-verse';
 import { COLORS } from '@/theme/colors';
-import { buildContent, setUpTranslations } from './widget-fixture';
+import { buildContent } from './widget-fixture';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -13,12 +11,17 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 const WIDGET_INFO = { widgetName: 'DailyVerse', widgetId: 1, width: 320, height: 180 };
 const TODAY_REF = selectDailyRef('2027-03-01');
 const drawWidgetById = jest.fn();
-let publisher;
+let asyncStorage;
+let publishFromApp;
 let runHeadlessTask;
 
 // The library is real. Only its native module is replaced, which it looks up as it loads.
-beforeAll(async () => {
-  await setUpTranslations();
+beforeEach(() => {
+  jest.resetModules();
+  jest.useFakeTimers({ now: new Date(2027, 2, 1, 12) });
+  drawWidgetById.mockClear();
+  asyncStorage = jest.requireMock('@react-native-async-storage/async-storage');
+  const { AppRegistry, NativeModules, Platform } = jest.requireActual('react-native');
   jest.replaceProperty(Platform, 'OS', 'android');
   NativeModules.AndroidWidget = { drawWidgetById, getWidgetInfo: async () => [WIDGET_INFO] };
   jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((_key, getTask) => {
@@ -26,14 +29,11 @@ beforeAll(async () => {
   });
   const { phoneWidgetPublisher, registerWidgetTask } =
     jest.requireActual('@/widgets/phone-widgets');
-  publisher = phoneWidgetPublisher;
+  publishFromApp = (content) => {
+    jest.requireActual('@/services/language/i18n').initializeI18n();
+    return phoneWidgetPublisher.publish(content);
+  };
   registerWidgetTask();
-});
-
-beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(2027, 2, 1, 12) });
-  drawWidgetById.mockClear();
-  await AsyncStorage.clear();
 });
 
 const getDrawnTrees = () => drawWidgetById.mock.lastCall[0];
@@ -46,7 +46,7 @@ async function drawInBackground(size = {}) {
 }
 
 test("publishing draws today's verse", async () => {
-  await publisher.publish(buildContent());
+  await publishFromApp(buildContent());
   expect(listTexts(getDrawnTrees().light)).toEqual([
     'DAILY VERSE',
     `Text of ${TODAY_REF}`,
@@ -56,7 +56,7 @@ test("publishing draws today's verse", async () => {
 });
 
 test('the task shows and links to the right verse two years later', async () => {
-  await publisher.publish(buildContent());
+  await publishFromApp(buildContent());
   jest.setSystemTime(new Date(2029, 2, 1, 0, 20));
   const expectedRef = selectDailyRef('2029-03-01');
   expect((await drawInBackground()).props).toMatchObject({
@@ -71,7 +71,7 @@ test.each([
   ['day', 'day', 'day'],
   ['dark', 'dark', 'dark'],
 ])('theme %s is %s on a light phone and %s on a dark one', async (theme, lightTheme, darkTheme) => {
-  await publisher.publish(buildContent({ theme }));
+  await publishFromApp(buildContent({ theme }));
   expect(getDrawnTrees()).toMatchObject({
     light: { props: { backgroundColor: COLORS[lightTheme].page } },
     dark: { props: { backgroundColor: COLORS[darkTheme].page } },
@@ -85,22 +85,22 @@ test('asks to open the app before the first launch', async () => {
 });
 
 test('asks to open the app when the stored content is damaged', async () => {
-  await AsyncStorage.setItem('wicklight/v1/widget', '{"versesByRef":');
+  await asyncStorage.setItem('wicklight/v1/widget', '{"versesByRef":');
   expect((await drawInBackground()).props.clickAction).toBe('OPEN_APP');
 });
 
 test('loads verses again only for another translation', async () => {
-  await publisher.publish(buildContent());
+  await publishFromApp(buildContent());
   const loadVerse = jest.fn(buildContent().loadVerse);
-  await publisher.publish(buildContent({ theme: 'dark', loadVerse }));
+  await publishFromApp(buildContent({ theme: 'dark', loadVerse }));
   expect(loadVerse).not.toHaveBeenCalled();
-  await publisher.publish(buildContent({ translationId: 'web', loadVerse }));
+  await publishFromApp(buildContent({ translationId: 'web', loadVerse }));
   expect(loadVerse).toHaveBeenCalledWith(TODAY_REF);
 });
 
 test('the smallest size drops the heading and truncates a long verse at a legible size', async () => {
   const verse = { ...(await buildContent().loadVerse(TODAY_REF)), text: 'word '.repeat(52) };
-  await publisher.publish(buildContent({ loadVerse: async () => verse }));
+  await publishFromApp(buildContent({ loadVerse: async () => verse }));
   const tree = await drawInBackground({ width: 180, height: 110 });
   expect(tree.children[0].children[0].props).toMatchObject({
     text: verse.text,

@@ -2,9 +2,10 @@ import { runInNewContext } from 'node:vm';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { beforeAll, expect, jest, test } from '@jest/globals';
 import { selectDailyRef } from '@/lib/daily/daily-verse';
+import { initializeI18n } from '@/services/language/i18n';
 import { COLORS } from '@/theme/colors';
 import { phoneWidgetPublisher } from '@/widgets/phone-widgets';
-import { buildContent, setUpTranslations } from './widget-fixture';
+import { buildContent } from './widget-fixture';
 
 /** What the app hands to the extension. */
 const mockStorage = {};
@@ -18,8 +19,8 @@ const HOME_FAMILIES = ['systemSmall', 'systemMedium', 'systemLarge'];
 const FAMILIES = [...HOME_FAMILIES, 'accessoryRectangular', 'accessoryInline'];
 const TODAY_REF = selectDailyRef('2027-03-01');
 
-beforeAll(async () => {
-  await setUpTranslations();
+beforeAll(() => {
+  initializeI18n();
   jest.useFakeTimers({ now: new Date(2027, 2, 1, 12) });
 });
 

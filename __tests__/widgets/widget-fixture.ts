@@ -1,19 +1,3 @@
-import i18next from 'i18next';
-
-export function setUpTranslations() {
-  return i18next.init({
-    lng: 'en',
-    resources: {
-      en: {
-        translation: {
-          today: { dailyVerse: 'Daily verse' },
-          widget: { openApp: "Open Wicklight for today's verse" },
-        },
-      },
-    },
-  });
-}
-
 export function buildContent(overrides = {}) {
   return {
     translationId: 'kjv',

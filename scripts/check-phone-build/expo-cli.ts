@@ -10,6 +10,7 @@ const CONFIG_INPUTS = [
   'package.json',
   'assets/images',
   'lib',
+  'locales',
   'plugins',
   'theme',
   'widgets',

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
@@ -7,6 +7,7 @@ import {
 } from 'react-native-android-widget';
 import { selectDailyRef } from '@/lib/daily/daily-verse';
 import { formatLocalDate } from '@/lib/dates/local-date';
+import { initializeI18n } from '@/services/language/i18n';
 import type { WidgetPublisher } from '@/services/widgets/widget-publisher';
 import { selectPalettes } from '@/widgets/widget-colors';
 import { WIDGET_NAME } from '@/widgets/widget-name';
@@ -43,6 +44,7 @@ export const androidWidgetPublisher: WidgetPublisher = {
 
 export function registerAndroidWidgetTask(): void {
   registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+    if (!i18next.isInitialized) initializeI18n();
     renderWidget(renderDailyVerse(await loadStoredContent(), widgetInfo));
   });
 }
