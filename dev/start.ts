@@ -10,7 +10,7 @@ const { commands, result } = concurrently(
     },
     { name: 'api', command: 'node --import tsx dev/server/main.ts' },
   ],
-  { prefixColors: ['yellow', 'cyan'] }
+  { prefixColors: ['yellow', 'cyan'], successCondition: 'command-app' }
 );
 
 // The app outlives a failed server, because reading needs none.

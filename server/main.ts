@@ -14,8 +14,9 @@ async function startServer(): Promise<void> {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     purchaseVerifier: null,
   });
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
-    if (err) server.log.error({ err }, 'uncaught error');
+  const logError = (err: unknown) => server.log.error({ err }, 'uncaught error');
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, onSecondError: logError }, async ({ err }) => {
+    if (err) logError(err);
     await server.close();
   });
   await server.listen({ host: settings.HOST, port: settings.PORT });
