@@ -1,6 +1,6 @@
 import type { Language } from '@/lib/text/language';
 
-export interface Utterance {
+interface Utterance {
   text: string;
   language: Language;
   /** From 0 to 1. */

@@ -1,14 +1,16 @@
 const MAX_FONT_SIZE = 26;
 const MIN_FONT_SIZE = 12;
 const LEADING = 1.35;
-/** Slightly above Literata's average, in ems. */
-const CHARACTER_WIDTH = 0.52;
+/** In ems. Above Literata's average, so that a line of wide letters fits too. */
+const CHARACTER_WIDTH = 0.57;
 
+/** Returns Infinity if a word is wider than a line. */
 function countLines(text: string, charactersPerLine: number): number {
   let lineCount = 1;
   let column = 0;
   for (const word of text.split(' ')) {
-    if (column > 0 && column + word.length > charactersPerLine) {
+    if (word.length > charactersPerLine) return Number.POSITIVE_INFINITY;
+    if (column + word.length > charactersPerLine) {
       lineCount += 1;
       column = 0;
     }
