@@ -4,7 +4,7 @@ import type { Prayer, Voice } from './posts';
 /** The topic of the prayer wall. Every other topic is the ref of a verse's Voices. */
 export const PRAYERS_TOPIC = 'prayers';
 
-export type PostChanges = Partial<Pick<Prayer, 'status' | 'isAnswered' | 'prayedCount'>>;
+type PostChanges = Partial<Pick<Prayer, 'status' | 'isAnswered' | 'prayedCount'>>;
 export type SubscribeResult = { ok: true } | { ok: false; code: ErrorCode; message: string };
 
 export interface ClientEvents {
@@ -13,7 +13,7 @@ export interface ClientEvents {
 }
 
 export interface ServerEvents {
-  /** A new post, or one that a moderator restored. */
+  /** A new post, the viewer's own included, or a restored one. */
   'post:added'(post: Voice | Prayer): void;
   'post:changed'(event: { id: string; changes: PostChanges }): void;
   'post:removed'(event: { id: string }): void;

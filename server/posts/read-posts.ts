@@ -66,9 +66,9 @@ export function createPage<Row>(rows: Row[], formatCursor: (row: Row) => string)
   return { items, nextCursor: lastItem ? formatCursor(lastItem) : null };
 }
 
-// Reads at most one page from the index for each topic. The subqueries hide the topics and the limit
-// from the planner. Otherwise it would plan every request anew, and where it expects less than a
-// page it could sort a whole topic, which is slow on the few topics that have most of the posts.
+// Reads at most one page from the index for each topic. The subqueries hide the topics and the
+// limit from the planner. Otherwise it would plan every request anew, and where it expects less
+// than a page it could sort a whole topic, which is slow on the few that have most of the posts.
 const selectPage = compileQuery(
   (database, bind: Bind<{ viewerId: string; topics: string[]; cursor: number }>) => {
     const topics = sql<{ topic: string }>`unnest((select ${bind('topics')}::text[]))`;

@@ -20,7 +20,8 @@ function createListenerClient(pool: Pool): Client {
     pingTimer = setTimeout(sendPing, PING_INTERVAL_MS);
   });
   client.on('error', () => destroyClient(client));
-  client.on('end', () => clearTimeout(pingTimer));
+  // The adapter removes the client's own `end` listeners when it closes.
+  client.connection.on('end', () => clearTimeout(pingTimer));
   return client;
 }
 
@@ -45,7 +46,7 @@ export function connectAdapter(
 
   async function connectListener() {
     const client = createListenerClient(pool);
-    // The first `drain` follows the adapter's LISTEN. Changes before it never reached this instance.
+    // The first `drain` follows the adapter's LISTEN. Earlier changes never reached this instance.
     if (listener) client.once('drain', () => forceReconnect(getLocalSockets(io)));
     settled = new Promise((resolve) => client.once('drain', resolve).once('end', resolve));
     listener = client;

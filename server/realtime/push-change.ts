@@ -37,7 +37,7 @@ function findAudiences(database: Database, change: PostChange, sockets: MemberSo
     .execute();
 }
 
-/** Sends each of `sockets`, which must not be empty, the event that updates its view of the post. */
+/** Sends each socket the event that updates its view of the post. `sockets` must not be empty. */
 export async function pushChange(
   io: SocketServer,
   database: Database,

@@ -28,8 +28,8 @@ export const INFIX_WORDS = new Set(['bitch', 'fuck', 'nigger']);
 /** Ordinary text that contains a match, in lower case and without accents or punctuation. */
 export const EXEMPT_PHRASES = splitList(`shittah, shittim, shitrai, traffick, cuckow, niggard,
   then are you bastards, porque eres bastardo, feckless, booby, pussycat, pussyfoot, shiitake,
-  spic and span, fagan, fagot, fukuoka, fukushima, pique niquer, not kill yourself, don t kill yourself,
-  dont kill yourself`);
+  spic and span, fagan, fagot, fukuoka, fukushima, pique niquer, not kill yourself,
+  don t kill yourself, dont kill yourself`);
 
 /** Words and phrases that the libraries' lists lack. */
 export const REJECTED_WORDS = [
