@@ -1,8 +1,8 @@
-import { copyFileSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { copyFileSync, existsSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Database } from 'node-sqlite3-wasm';
-import { afterAll } from 'vitest';
 import { TRANSLATION_IDS } from '@/lib/bible/translations';
 
 const getAssetPath = (translationId) => path.resolve(`assets/bibles/${translationId}.db`);
@@ -19,22 +19,22 @@ export function requireTranslations(testContext, ...translationIds) {
 export function openTestDatabase(filePath?) {
   const database = new Database(filePath);
   return {
+    closeAsync: async () => database.close(),
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, parameters) => database.run(sql, parameters),
     getAllAsync: async (sql, parameters) => database.all(sql, parameters),
   };
 }
 
-// node-sqlite3-wasm locks a file even to read it, so each test file reads its own copies.
-const copyDirectory = mkdtempSync(path.join(tmpdir(), 'wicklight-bibles-'));
 const bibleDatabases = new Map();
-afterAll(() => rmSync(copyDirectory, { recursive: true }));
 
+/** node-sqlite3-wasm locks a file even to read it, so each test file opens its own unlinked copy. */
 async function openBibleDatabase(translationId) {
   if (!bibleDatabases.has(translationId)) {
-    const copyPath = path.join(copyDirectory, `${translationId}.db`);
+    const copyPath = path.join(tmpdir(), `wicklight-${randomUUID()}.db`);
     copyFileSync(getAssetPath(translationId), copyPath);
     bibleDatabases.set(translationId, openTestDatabase(copyPath));
+    rmSync(copyPath);
   }
   return bibleDatabases.get(translationId);
 }

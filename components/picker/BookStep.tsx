@@ -32,7 +32,8 @@ export function BookStep({ bible, currentBook, onSelectBook, onSelectVerse }: Bo
   });
 
   const allBooks = [...new Set(bible.chapters.map(({ book }) => book))];
-  const books = input.trim()
+  const isSearch = input.trim() !== '';
+  const books = isSearch
     ? searchBooks(input, language).filter((book) => allBooks.includes(book))
     : allBooks;
 
@@ -66,6 +67,7 @@ export function BookStep({ bible, currentBook, onSelectBook, onSelectVerse }: Bo
       )}
       <BookGrid
         books={books}
+        isSearch={isSearch}
         currentBook={currentBook}
         language={language}
         onSelect={onSelectBook}

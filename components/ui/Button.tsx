@@ -48,7 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: SIZES.button,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },

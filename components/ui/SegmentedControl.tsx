@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { RADII, SPACING } from '@/theme/tokens';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_ROW_WIDTH = 210;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -21,6 +23,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // Segments are equally wide, and wrap once large system text no longer fits them in a row.
+  const flexBasis = (MIN_ROW_WIDTH * useWindowDimensions().fontScale) / options.length;
   return (
     <Column gap="sm">
       <Text variant="label" color="muted">
@@ -33,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={option === value}
             onPress={() => onChange(option)}
-            style={[styles.segment, option === value && styles.selected]}
+            style={[styles.segment, { flexBasis }, option === value && styles.selected]}
           >
             <Text variant="label" color={option === value ? 'onAccent' : 'text'} isCentered>
               {formatOption(option)}

@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.md,
     borderWidth: 1,
     borderRadius: RADII.control,
-    borderColor: colors.line,
+    borderColor: colors.fieldLine,
     backgroundColor: colors.surface,
     color: colors.text,
     fontFamily: TEXT_VARIANTS.body.fontFamily,

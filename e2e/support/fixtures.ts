@@ -60,7 +60,9 @@ export const test = baseTest.extend({
         ...contextOptions,
       });
       contexts.push(context);
-      context.on('weberror', (event) => consoleProblems.push(event.error().stack));
+      context.on('weberror', (event) =>
+        consoleProblems.push(event.error().stack || event.error().message)
+      );
       context.on('console', (message) => {
         const isExpected = NETWORK_LOG.test(message.text()) || expectedLog?.test(message.text());
         if (['error', 'warning'].includes(message.type()) && !isExpected)

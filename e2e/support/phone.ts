@@ -72,6 +72,11 @@ export async function createPhone(page, backend, locale) {
         isForeground ? 'visible' : 'hidden'
       ),
 
+    async reopenApp() {
+      await phone.setForeground(false);
+      await phone.setForeground(true);
+    },
+
     /** On the sign-in screen. Resolves to the code that was mailed. */
     async requestCode(email) {
       await getField(strings.signIn.email).fill(email);

@@ -13,6 +13,8 @@ export interface PagerWindow {
   slot: number;
   /** The page index of each slot that has content. */
   mountedPages: ReadonlyMap<number, number>;
+  /** True until the pager moves. Settling twice would unmount a slot that it has yet to leave. */
+  isSettled: boolean;
 }
 
 const SLOT_PERIOD = 50;
@@ -39,13 +41,13 @@ function mountNeighbors(window: PagerWindow): PagerWindow {
 }
 
 function centerWindow(window: PagerWindow): PagerWindow {
-  return mountNeighbors({ ...window, slot: findCentralSlot(window) });
+  return mountNeighbors({ ...window, slot: findCentralSlot(window), isSettled: true });
 }
 
 export function createWindow(pageIndex: number, pageCount: number): PagerWindow {
   // Congruent to pageCount, so that the last page falls in the last slot.
   const slotCount = Math.min(pageCount, 3 * SLOT_PERIOD + (pageCount % SLOT_PERIOD));
-  return centerWindow({ pageCount, slotCount, pageIndex, slot: 0, mountedPages: new Map() });
+  return centerWindow({ pageCount, slotCount, pageIndex, slot: 0, mountedPages: new Map(), isSettled: true });
 }
 
 /** Applies a position event. It only mounts pages: unmounting during a swipe crashes Android. */
@@ -53,7 +55,7 @@ export function moveWindow(window: PagerWindow, slot: number): PagerWindow {
   if (slot === window.slot || slot < 0 || slot >= window.slotCount) return window;
   const distance = slot - window.slot;
   const pageIndex = window.pageIndex + distance - roundToPeriod(distance);
-  return mountNeighbors({ ...window, slot, pageIndex });
+  return mountNeighbors({ ...window, slot, pageIndex, isSettled: false });
 }
 
 /**

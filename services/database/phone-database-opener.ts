@@ -24,9 +24,24 @@ async function openBibleDatabase(translationId: TranslationId): Promise<SqlDatab
   return openDatabaseAsync(file.name, undefined, directory.uri);
 }
 
+/** The cache holds only what can be fetched again, so an unreadable file is replaced. */
+async function openCacheDatabase(): Promise<SqlDatabase> {
+  const directory = ensureCacheDirectory();
+  const file = new File(directory, 'cache.db');
+  const database = await openDatabaseAsync(file.name, undefined, directory.uri);
+  try {
+    await database.execAsync('SELECT count(*) FROM sqlite_schema');
+    return database;
+  } catch {
+    await database.closeAsync();
+    file.delete();
+    return openDatabaseAsync(file.name, undefined, directory.uri);
+  }
+}
+
 export const phoneDatabaseOpener: DatabaseOpener = {
   bundledTranslationIds: BUNDLED_TRANSLATION_IDS,
   openBibleDatabase,
   openReaderDatabase: () => openDatabaseAsync('reader.db'),
-  openCacheDatabase: () => openDatabaseAsync('cache.db', undefined, ensureCacheDirectory().uri),
+  openCacheDatabase,
 };

@@ -78,8 +78,11 @@ export function createFeedController(reading: Reading) {
     const previousWindow = store.getState().window;
     const window = moveWindow(previousWindow, slot);
     if (window === previousWindow || needsNewPager()) return;
-    setWindow(window);
-    if (window.pageIndex === previousWindow.pageIndex) return;
+    if (window.pageIndex === previousWindow.pageIndex) {
+      setWindow(window);
+      return;
+    }
+    setWindow(window, null);
     targetIndex = undefined;
     const lastVerseIndex = window.pageCount - 2;
     void reading.stepToIndex(Math.min(window.pageIndex, lastVerseIndex));
@@ -87,15 +90,13 @@ export function createFeedController(reading: Reading) {
 
   function handleIdle(): void {
     isMoving = false;
+    followReading();
     const previousWindow = store.getState().window;
+    // A page turn that is now under way ends with an idle event of its own.
+    if (targetIndex !== undefined || previousWindow.isSettled) return;
     const window = settleWindow(previousWindow);
     const isRecentered = window.slot !== previousWindow.slot;
     setWindow(window, isRecentered ? { slot: window.slot, isAnimated: false } : null);
-    if (isRecentered && targetIndex !== undefined) {
-      // A page turn would replace the recentring command and scroll across empty slots.
-      store.setState(createFeedState(store.getState().pagerKey + 1));
-    }
-    followReading();
   }
 
   reading.store.subscribe((state, previous) => {

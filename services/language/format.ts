@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import i18next, { t } from 'i18next';
+import { t } from 'i18next';
 import { addLocalDays, formatLocalDate } from '@/lib/dates/local-date';
 import { RequestError } from '@/services/api/request-error';
 
@@ -14,15 +14,21 @@ const DATE_STYLES = {
 } as const;
 
 const MINUTE_MS = 60_000;
+let formatLocale = 'en';
+
+/** Dates and numbers follow the region of `languageTag`, while the catalogs have none. */
+export function setFormatLocale(languageTag: string): void {
+  formatLocale = languageTag;
+}
 
 /** `date` is a timestamp in milliseconds, an ISO 8601 time, or a local `YYYY-MM-DD`. */
 export function formatDate(date: string | number, style: keyof typeof DATE_STYLES): string {
   const time = typeof date === 'string' ? parseISO(date) : new Date(date);
-  return time.toLocaleString(i18next.language, DATE_STYLES[style]);
+  return time.toLocaleString(formatLocale, DATE_STYLES[style]);
 }
 
 export function formatNumber(value: number): string {
-  return value.toLocaleString(i18next.language);
+  return value.toLocaleString(formatLocale);
 }
 
 /** Fits a count under an icon: 999, 1.2k, 12k, 1.2M. */

@@ -5,6 +5,7 @@ import { type Language, selectLanguage } from '@/lib/text/language';
 import en from '@/locales/en.json';
 import es from '@/locales/es.json';
 import fr from '@/locales/fr.json';
+import { setFormatLocale } from './format';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,7 +17,9 @@ const CATALOGS: Record<Language, typeof en> = { en, es, fr };
 
 /** Starts i18next synchronously in the device's language, and returns that language. */
 export function initializeI18n(): Language {
-  const language = selectLanguage(getLocales().map((locale) => locale.languageTag));
+  const languageTags = getLocales().map((locale) => locale.languageTag);
+  const language = selectLanguage(languageTags);
+  setFormatLocale(languageTags.find((tag) => tag.split('-')[0] === language) ?? language);
   void i18next.use(initReactI18next).init({
     lng: language,
     fallbackLng: false,

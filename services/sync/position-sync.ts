@@ -45,6 +45,11 @@ export function createPositionSync({
 }: PositionSyncDependencies) {
   const store = createStore<{ conflict: PositionConflict | null }>(() => ({ conflict: null }));
 
+  function findSyncRecord(accountId: string): SyncRecord | undefined {
+    const record = deviceStore.getState().positionSync;
+    return record?.accountId === accountId ? record : undefined;
+  }
+
   /** Shows `remote` unless the reader has moved since `sent`. Resolves to whether it is shown. */
   async function applyRemotePosition(
     remote: SyncedPosition,
@@ -58,17 +63,34 @@ export function createPositionSync({
     });
   }
 
-  async function syncPosition(
+  /** Pulls before anything is pushed: a few trial swipes must not replace the account's position. */
+  async function reconcileFirstSignIn(
     { accountId, client }: SignedInScope,
     signal: AbortSignal
   ): Promise<void> {
+    const remote = await pullPosition(client);
     const { position, jumpOrigin } = reading.store.getState();
-    const storedRecord = deviceStore.getState().positionSync;
-    // Until then nothing is pushed: a few trial swipes must not replace the account's position.
-    const isReconciled = storedRecord?.accountId === accountId;
-    const record = isReconciled ? storedRecord : createSyncRecord(accountId);
+    const isUnread = position.readAt === null;
+    if (remote && isUnread) await applyRemotePosition(remote, position, signal);
+    // The reader may have answered an earlier question during this request.
+    if (signal.aborted || findSyncRecord(accountId)) return;
+
+    if (!remote || isSameLocation(remote, reading.store.getState().position)) {
+      deviceStore.setState({ positionSync: createSyncRecord(accountId) });
+      store.setState({ conflict: null });
+    } else if (!jumpOrigin) {
+      store.setState({ conflict: { accountId, location: remote, cause: 'first_sign_in' } });
+    }
+  }
+
+  async function exchangePositions(
+    { accountId, client }: SignedInScope,
+    record: SyncRecord,
+    signal: AbortSignal
+  ): Promise<void> {
+    const { position, jumpOrigin } = reading.store.getState();
     const { readAt } = position;
-    const shouldPush = isReconciled && readAt !== null && readAt !== record.pushedReadAt;
+    const shouldPush = readAt !== null && readAt !== record.pushedReadAt;
     if (jumpOrigin && !shouldPush) return;
 
     const remote = shouldPush
@@ -78,31 +100,39 @@ export function createPositionSync({
       remote !== null &&
       remote.updatedAt !== record.serverUpdatedAt &&
       !isSameLocation(remote, position);
-    const mustAsk = !isReconciled && readAt !== null;
-    const isSettled =
-      !isFromOtherDevice || (!mustAsk && (await applyRemotePosition(remote, position, signal)));
-    if (signal.aborted) return;
-
-    if (remote && !isSettled) {
-      const cause = isReconciled ? 'while_reading' : 'first_sign_in';
-      store.setState({ conflict: { accountId, location: remote, cause } });
-      return;
+    if (isFromOtherDevice) {
+      const isApplied = await applyRemotePosition(remote, position, signal);
+      if (signal.aborted) return;
+      store.setState({
+        conflict: isApplied ? null : { accountId, location: remote, cause: 'while_reading' },
+      });
+      if (!isApplied) return;
     }
-    if (isFromOtherDevice || !isReconciled) store.setState({ conflict: null });
+    if (signal.aborted) return;
     const serverUpdatedAt = remote?.updatedAt ?? null;
     deviceStore.setState({
       positionSync: { accountId, pushedReadAt: readAt, serverUpdatedAt, syncedAt: Date.now() },
     });
   }
 
+  async function syncPosition(scope: SignedInScope, signal: AbortSignal): Promise<void> {
+    if (!findSyncRecord(scope.accountId)) await reconcileFirstSignIn(scope, signal);
+    const record = findSyncRecord(scope.accountId);
+    if (record) await exchangePositions(scope, record, signal);
+  }
+
   function syncAfterReading(task: RetryingTask): () => void {
-    return reading.store.subscribe(({ position, jumpOrigin }, previous) => {
+    const unsubscribe = reading.store.subscribe(({ position, jumpOrigin }, previous) => {
       const hasRead = position.readAt !== null && position.readAt !== previous.position.readAt;
       const hasEndedJump = previous.jumpOrigin && !jumpOrigin;
       // No debounce in the background, where Listen keeps reading and Android stops timers.
       if (hasRead && deviceStatus.getState().isForeground) task.schedule(PUSH_DEBOUNCE_MS);
       else if (hasRead || hasEndedJump) void task.run();
     });
+    return () => {
+      unsubscribe();
+      store.setState({ conflict: null });
+    };
   }
 
   return {
