@@ -1,6 +1,17 @@
 import { deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { BUNDLED_TRANSLATION_IDS, getBibleAsset } from '@/services/database/bible-assets';
-import { DatabaseInUseError, type DatabaseOpener } from '@/services/database/sql-database';
+import {
+  DatabaseInUseError,
+  type DatabaseOpener,
+  type SqlDatabase,
+} from '@/services/database/sql-database';
+
+declare global {
+  interface Window {
+    /** For the browser's console and for benchmarks. */
+    readerDatabase: SqlDatabase;
+  }
+}
 
 // Long enough for a reloading page to release the lock.
 const LOCK_TIMEOUT_MS = 3000;
@@ -36,7 +47,8 @@ export const browserDatabaseOpener: DatabaseOpener = {
 
   async openReaderDatabase() {
     await acquireTabLock();
-    return openDatabaseAsync('reader.db');
+    window.readerDatabase = await openDatabaseAsync('reader.db');
+    return window.readerDatabase;
   },
 
   openCacheDatabase: () => openDatabaseAsync('cache.db'),

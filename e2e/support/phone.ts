@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { deliverLink } from '@/dev/harness/links';
 import { swipeFeed } from '@/dev/harness/touch';
 import en from '@/locales/en.json';
 import es from '@/locales/es.json';
@@ -56,12 +57,7 @@ export async function createPhone(page, backend, locale) {
       await expect(phone.sheet).toBeHidden();
     },
 
-    /** Delivers a link to the running app. */
-    openLink: (path) =>
-      page.evaluate((url) => {
-        history.replaceState(null, '', url);
-        dispatchEvent(new PopStateEvent('popstate'));
-      }, path),
+    openLink: (path) => deliverLink(page, path),
 
     setForeground: (isForeground) =>
       page.evaluate(

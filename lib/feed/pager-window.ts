@@ -47,7 +47,14 @@ function centerWindow(window: PagerWindow): PagerWindow {
 export function createWindow(pageIndex: number, pageCount: number): PagerWindow {
   // Congruent to pageCount, so that the last page falls in the last slot.
   const slotCount = Math.min(pageCount, 3 * SLOT_PERIOD + (pageCount % SLOT_PERIOD));
-  return centerWindow({ pageCount, slotCount, pageIndex, slot: 0, mountedPages: new Map(), isSettled: true });
+  return centerWindow({
+    pageCount,
+    slotCount,
+    pageIndex,
+    slot: 0,
+    mountedPages: new Map(),
+    isSettled: true,
+  });
 }
 
 /** Applies a position event. It only mounts pages: unmounting during a swipe crashes Android. */
