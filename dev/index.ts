@@ -7,6 +7,7 @@ import { BrowserPager } from './browser/BrowserPager';
 import { browserDatabaseOpener } from './browser/database-opener';
 import { readDevSetting } from './browser/dev-settings';
 import { browserLinkSource } from './browser/link-source';
+import { focusScreenReader } from './browser/screen-reader-focus';
 import { shareText } from './browser/share-text';
 import { browserSpeechEngine } from './browser/speech-engine';
 import { browserTokenStore } from './browser/token-store';
@@ -26,7 +27,7 @@ registerRootComponent(
     playback: expoAudioPlayback,
     widgets: browserWidgetPublisher,
     crashReporter: { reportError: (error, source) => console.error(`[${source}]`, error) },
-    focusScreenReader: (view) => view.focus(),
+    focusScreenReader,
     shareText,
   })
 );

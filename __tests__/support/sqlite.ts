@@ -22,6 +22,7 @@ export function openTestDatabase(filePath?) {
     closeAsync: async () => database.close(),
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, parameters) => database.run(sql, parameters),
+    getFirstAsync: async (sql, parameters) => database.get(sql, parameters),
     getAllAsync: async (sql, parameters) => database.all(sql, parameters),
   };
 }

@@ -1,14 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { SourceCard } from '@/components/study/SourceCard';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScrollBody, StackScreen } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
-import { useStudySources } from '@/hooks/study/use-study';
+import { useRuntime } from '@/contexts/RuntimeContext';
 
 export function SourcesScreen() {
   const { t } = useTranslation();
-  const query = useStudySources();
+  const query = useQuery(useRuntime().study.createSourcesQuery().options);
   return (
     <StackScreen title={t('sources.title')}>
       <ScrollBody>

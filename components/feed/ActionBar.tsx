@@ -20,26 +20,37 @@ function VerseButtons() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { listen } = useRuntime();
+  const { listen, reading, study } = useRuntime();
   const verse = useReading((state) => state.verse);
   const counts = useVerseCounts(verse);
   const voiceCount = counts.reduce((sum, item) => sum + item.voiceCount, 0);
   const isListening = useStore(listen.store, (state) => state.status !== 'stopped');
 
+  // These read the verse when tapped, so that a swipe does not re-render their buttons.
+  function openVoices(): void {
+    navigation.navigate('Voices', { verse: reading.store.getState().verse });
+  }
+
+  async function openStudy(): Promise<void> {
+    const tappedVerse = reading.store.getState().verse;
+    await study.createEntriesQuery(tappedVerse).restoreVersion();
+    navigation.navigate('Study', { verse: tappedVerse });
+  }
+
   return (
     <Row fill style={styles.bar}>
       <AmenButton verse={verse} counts={counts} />
-      <SaveButton verse={verse} />
+      <SaveButton />
       <BarButton
         label={voiceCount > 0 ? formatCount(voiceCount) : t('voices.title')}
         aria-label={
           voiceCount > 0 ? t('feed.voicesWithCount', { total: voiceCount }) : t('voices.title')
         }
-        onPress={() => navigation.navigate('Voices', { verse })}
+        onPress={openVoices}
       >
         <Icon name="chatbubbles-outline" />
       </BarButton>
-      <BarButton label={t('study.title')} onPress={() => navigation.navigate('Study', { verse })}>
+      <BarButton label={t('study.title')} onPress={openStudy}>
         <Icon name="library-outline" />
       </BarButton>
       <BarButton

@@ -3,17 +3,17 @@ import { useStore } from 'zustand';
 import { BarButton } from '@/components/ui/BarButton';
 import { Icon } from '@/components/ui/Icon';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import type { Verse } from '@/lib/bible/verse';
+import { useReading } from '@/hooks/bible/use-reading';
 import { playTapHaptic } from '@/services/device/haptics';
 
-export function SaveButton({ verse }: { verse: Verse }) {
+export function SaveButton() {
   const { t } = useTranslation();
-  const { savedVerses } = useRuntime();
-  const isSaved = useStore(savedVerses.store, ({ byRef }) =>
-    verse.refs.some((ref) => byRef.has(ref))
-  );
+  const { reading, savedVerses } = useRuntime();
+  const refs = useReading((state) => state.verse.refs);
+  const isSaved = useStore(savedVerses.store, ({ byRef }) => refs.some((ref) => byRef.has(ref)));
 
   function toggleSaved(): void {
+    const { verse } = reading.store.getState();
     playTapHaptic();
     if (isSaved) verse.refs.forEach(savedVerses.removeVerse);
     else

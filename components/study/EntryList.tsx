@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { VerseQuote } from '@/components/scripture/VerseQuote';
 import { ConnectionNotice } from '@/components/ui/ConnectionNotice';
 import { ListItemFrame } from '@/components/ui/ListItemFrame';
@@ -9,7 +10,6 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useDeviceState } from '@/hooks/app/use-device-state';
-import { useStudyEntries } from '@/hooks/study/use-study';
 import { TRANSLATIONS } from '@/lib/bible/translations';
 import type { Verse } from '@/lib/bible/verse';
 import { createEntryRows, type EntryRow } from '@/services/study/entry-rows';
@@ -19,9 +19,9 @@ import { TraditionFilter } from './TraditionFilter';
 
 export function EntryList({ verse, onReport }: { verse: Verse; onReport(entryId: string): void }) {
   const { t } = useTranslation();
-  const { language } = useRuntime();
-  const query = useStudyEntries(verse);
-  const listRef = useRef<FlashListRef<EntryRow>>(null);
+  const { language, study } = useRuntime();
+  const query = useQuery(study.createEntriesQuery(verse).options);
+  const listRef = useRef<FlatList<EntryRow>>(null);
   const [preferredTradition, setPreferredTradition] = useDeviceState('studyTradition');
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
 
@@ -42,7 +42,7 @@ export function EntryList({ verse, onReport }: { verse: Verse; onReport(entryId:
     setExpandedIds(expandedIds.filter((id) => id !== entryId));
     // "Show less" is at the end of the entry, far below where its folded card will be.
     const index = rows.findIndex((row) => row.entry.id === entryId);
-    requestAnimationFrame(() => listRef.current?.scrollToIndex({ index, animated: false }));
+    listRef.current?.scrollToIndex({ index, animated: false });
   }
 
   const header = (
@@ -72,7 +72,7 @@ export function EntryList({ verse, onReport }: { verse: Verse; onReport(entryId:
 
   return (
     <>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
@@ -91,7 +91,10 @@ export function EntryList({ verse, onReport }: { verse: Verse; onReport(entryId:
             <LoadingState query={query} offlineTitle={t('study.offline')} />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        // One card fills the first screen. The rest are rendered after it has painted.
+        initialNumToRender={1}
+        maxToRenderPerBatch={2}
+        windowSize={7}
         tabIndex={0}
       />
       {query.isError && entries.length > 0 && (

@@ -7,6 +7,8 @@ interface PagerInputHandlers {
   onTurn(direction: Direction): void;
 }
 
+export const CURRENT_PAGE_SELECTOR = '[data-slot] > [tabindex="0"]';
+
 const DRAG_START_PX = 6;
 const SWIPE_PX = 40;
 const WHEEL_GESTURE_GAP_MS = 120;
@@ -19,7 +21,7 @@ const KEY_DIRECTIONS: Record<string, Direction> = {
 
 /** The current page's scroll view, if its text can still move in `direction`. */
 function findScrollableText(viewport: HTMLElement, direction: Direction): Element | undefined {
-  const scroller = viewport.querySelector('[data-slot] > [tabindex="0"]');
+  const scroller = viewport.querySelector(CURRENT_PAGE_SELECTOR);
   if (!scroller) return undefined;
   const { scrollTop, scrollHeight, clientHeight } = scroller;
   const remainingPx = direction > 0 ? scrollHeight - clientHeight - scrollTop : scrollTop;

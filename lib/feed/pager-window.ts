@@ -18,8 +18,9 @@ export interface PagerWindow {
 }
 
 const SLOT_PERIOD = 50;
-/** Pages mounted on each side of the current one. */
-export const MOUNT_RADIUS = 3;
+// Pages mounted on each side of the current one. With one more at rest, a single swipe mounts none.
+const MOVING_RADIUS = 2;
+const RESTING_RADIUS = 3;
 
 function roundToPeriod(distance: number): number {
   return SLOT_PERIOD * Math.round(distance / SLOT_PERIOD);
@@ -31,9 +32,9 @@ function findCentralSlot({ pageIndex, pageCount, slotCount }: PagerWindow): numb
   return pageIndex - Math.min(Math.max(offset, 0), pageCount - slotCount);
 }
 
-function mountNeighbors(window: PagerWindow): PagerWindow {
+function mountNeighbors(window: PagerWindow, radius = RESTING_RADIUS): PagerWindow {
   const mountedPages = new Map(window.mountedPages);
-  for (let distance = -MOUNT_RADIUS; distance <= MOUNT_RADIUS; distance += 1) {
+  for (let distance = -radius; distance <= radius; distance += 1) {
     const slot = window.slot + distance;
     if (slot >= 0 && slot < window.slotCount) mountedPages.set(slot, window.pageIndex + distance);
   }
@@ -62,7 +63,7 @@ export function moveWindow(window: PagerWindow, slot: number): PagerWindow {
   if (slot === window.slot || slot < 0 || slot >= window.slotCount) return window;
   const distance = slot - window.slot;
   const pageIndex = window.pageIndex + distance - roundToPeriod(distance);
-  return mountNeighbors({ ...window, slot, pageIndex, isSettled: false });
+  return mountNeighbors({ ...window, slot, pageIndex, isSettled: false }, MOVING_RADIUS);
 }
 
 /**

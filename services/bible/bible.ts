@@ -1,8 +1,9 @@
 import { formatRef, parseRef, type Ref, type VerseAddress } from '@/lib/bible/ref';
 import type { TranslationId } from '@/lib/bible/translations';
 import type { Verse } from '@/lib/bible/verse';
+import { selectAsJson } from '@/services/database/select-json';
 import type { SqlDatabase, SqlValue } from '@/services/database/sql-database';
-import { selectAsJson, selectVerses } from './verse-rows';
+import { selectVerses } from './verse-rows';
 
 export interface Chapter {
   book: number;
@@ -10,6 +11,8 @@ export interface Chapter {
   firstIndex: number;
   lastIndex: number;
 }
+
+type RenumberedVerse = VerseAddress & { ref: Ref };
 
 export type Bible = Awaited<ReturnType<typeof openBible>>;
 
@@ -19,7 +22,8 @@ const CHAPTER_JSON = `json_object('book', book, 'chapter', chapter,
 /** Queries over one translation's database. Addresses are in that translation's own numbering. */
 export async function openBible(translationId: TranslationId, database: SqlDatabase) {
   const chaptersSql = 'SELECT * FROM chapter ORDER BY first_verse_index';
-  const chapters = await selectAsJson<Chapter>(database, CHAPTER_JSON, chaptersSql, []);
+  const chapters = await selectAsJson<Chapter>(database, CHAPTER_JSON, chaptersSql);
+  let renumberedVerses: Promise<RenumberedVerse[]> | undefined;
 
   function queryVerses(condition: string, parameters: SqlValue[]): Promise<Verse[]> {
     return selectVerses(database, translationId, condition, parameters);
@@ -59,13 +63,14 @@ export async function openBible(translationId: TranslationId, database: SqlDatab
     );
   }
 
-  /** Returns the address of each verse that covers one of `refs` under a different number. */
-  function listRenumberedVerses(refs: readonly Ref[]): Promise<(VerseAddress & { ref: Ref })[]> {
-    return database.getAllAsync(
-      `SELECT mapped_ref.ref, book, chapter, verse FROM mapped_ref JOIN verse USING (verse_index)
-       WHERE mapped_ref.ref IN (SELECT value FROM json_each(?)) ORDER BY verse_index`,
-      [JSON.stringify(refs)]
+  /** Each verse that covers a ref under a different number. Loaded once: there are few. */
+  function listRenumberedVerses(): Promise<RenumberedVerse[]> {
+    renumberedVerses ??= selectAsJson(
+      database,
+      "json_object('ref', ref, 'book', book, 'chapter', chapter, 'verse', verse)",
+      'SELECT mapped_ref.ref, book, chapter, verse FROM mapped_ref JOIN verse USING (verse_index)'
     );
+    return renumberedVerses;
   }
 
   /** Returns the first verse after `index` whose ref has a book number up to `maxRefBook`. */

@@ -5,7 +5,7 @@ export async function applyMigrations(
   database: SqlDatabase,
   migrations: readonly string[]
 ): Promise<void> {
-  const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const row = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
   for (let version = (row?.user_version ?? 0) + 1; version <= migrations.length; version += 1) {
     await database.execAsync('BEGIN');
     try {

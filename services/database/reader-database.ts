@@ -1,5 +1,6 @@
 import type { WriteQueue } from '@/services/storage/write-queue';
 import { applyMigrations } from './migrate';
+import { selectAsJson } from './select-json';
 import type { SqlDatabase, SqlValue } from './sql-database';
 
 const MIGRATION_1 = `
@@ -24,7 +25,8 @@ const MIGRATION_1 = `
 const MIGRATIONS = [MIGRATION_1];
 
 export interface ReaderDatabase {
-  readRows<Row>(sql: string): Promise<Row[]>;
+  /** Returns the JSON expression `rowJson` for each row of `table`, in key order. */
+  readTable<Row>(table: string, rowJson: string): Promise<Row[]>;
   /** Queues a statement. It replaces a waiting statement with the same `key`. */
   queueWrite(key: string, sql: string, parameters: SqlValue[]): void;
 }
@@ -35,7 +37,8 @@ export async function prepareReaderDatabase(
 ): Promise<ReaderDatabase> {
   await applyMigrations(database, MIGRATIONS);
   return {
-    readRows: (sql) => database.getAllAsync(sql, []),
+    readTable: (table, rowJson) =>
+      selectAsJson(database, rowJson, `SELECT * FROM ${table} ORDER BY 1`),
     queueWrite: (key, sql, parameters) =>
       writeQueue.enqueue(key, () => database.runAsync(sql, parameters)),
   };

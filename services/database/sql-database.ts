@@ -6,7 +6,7 @@ export type SqlValue = string | number | null;
 export interface SqlDatabase {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row | null>;
 }
 
 export interface DatabaseOpener {

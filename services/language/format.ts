@@ -14,6 +14,7 @@ const DATE_STYLES = {
 } as const;
 
 const MINUTE_MS = 60_000;
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
 let formatLocale = 'en';
 
 /** Dates and numbers follow the region of `languageTag`, while the catalogs have none. */
@@ -21,10 +22,18 @@ export function setFormatLocale(languageTag: string): void {
   formatLocale = languageTag;
 }
 
+/** Creating a format is slow. It fixes its time zone, so travel must not reuse an earlier one. */
+function getDateFormat(style: keyof typeof DATE_STYLES): Intl.DateTimeFormat {
+  const key = `${style} ${formatLocale} ${new Date().getTimezoneOffset()}`;
+  const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(formatLocale, DATE_STYLES[style]);
+  dateFormats.set(key, format);
+  return format;
+}
+
 /** `date` is a timestamp in milliseconds, an ISO 8601 time, or a local `YYYY-MM-DD`. */
 export function formatDate(date: string | number, style: keyof typeof DATE_STYLES): string {
   const time = typeof date === 'string' ? parseISO(date) : new Date(date);
-  return time.toLocaleString(formatLocale, DATE_STYLES[style]);
+  return getDateFormat(style).format(time);
 }
 
 export function formatNumber(value: number): string {

@@ -15,13 +15,12 @@ export interface StoredPosition {
 }
 
 export async function loadPosition(database: ReaderDatabase): Promise<StoredPosition | undefined> {
-  const [row] = await database.readRows<ReadingPosition & { jump: string | null }>(
-    `SELECT translation_id AS translationId, book, chapter, verse, read_at AS readAt, jump
-     FROM reading_position`
+  const [storedPosition] = await database.readTable<StoredPosition>(
+    'reading_position',
+    `json_object('jump', json(jump), 'position', json_object('translationId', translation_id,
+      'book', book, 'chapter', chapter, 'verse', verse, 'readAt', read_at))`
   );
-  if (!row) return undefined;
-  const { jump, ...position } = row;
-  return { position, jump: jump === null ? null : JSON.parse(jump) };
+  return storedPosition;
 }
 
 export function savePosition(database: ReaderDatabase, { position, jump }: StoredPosition): void {

@@ -18,6 +18,7 @@ import { loadSession } from '@/services/session/session';
 import type { DeviceStore, Storage } from '@/services/storage/stored-state';
 import { loadReadingLog } from '@/services/streak/reading-log';
 import { createResponseCache } from '@/services/study/response-cache';
+import { createStudyQueries } from '@/services/study/study-queries';
 import { startAccountSync } from '@/services/sync/account-sync';
 import { startAmenSync } from '@/services/sync/amen-sync';
 import { createPositionSync } from '@/services/sync/position-sync';
@@ -79,6 +80,14 @@ export async function createRuntime({
     if (!isActive) listen.stop();
   });
 
+  // For scripture and commentary. Each account's data has its own client, in its scope.
+  const queryClient = createQueryClient();
+  const study = createStudyQueries(session.publicClient, library, {
+    queryClient,
+    responseCache: createResponseCache(databases.openCacheDatabase),
+    crashReporter: device.crashReporter,
+  });
+
   return {
     device,
     language,
@@ -94,8 +103,7 @@ export async function createRuntime({
     positionSync,
     syncNow,
     listen,
-    responseCache: createResponseCache(databases.openCacheDatabase),
-    /** For scripture and commentary. Each account's data has its own client, in its scope. */
-    queryClient: createQueryClient(),
+    queryClient,
+    study,
   };
 }

@@ -13,8 +13,9 @@ export interface SavedVerse {
 export type SavedVerses = Awaited<ReturnType<typeof loadSavedVerses>>;
 
 export async function loadSavedVerses(database: ReaderDatabase) {
-  const rows = await database.readRows<SavedVerse>(
-    'SELECT ref, translation_id AS translationId, created_at AS createdAt FROM saved_verse'
+  const rows = await database.readTable<SavedVerse>(
+    'saved_verse',
+    "json_object('ref', ref, 'translationId', translation_id, 'createdAt', created_at)"
   );
   const store = createStore<{ byRef: ReadonlyMap<Ref, SavedVerse> }>(() => ({
     byRef: new Map(rows.map((row) => [row.ref, row])),

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { formatLocalDate } from '@/lib/dates/local-date';
+import { formatLocalDate, type LocalDate } from '@/lib/dates/local-date';
 import type { Pace, PaceChange } from '@/lib/streak/pace';
 import type { ReadingHistory } from '@/lib/streak/streak';
 import type { ReaderDatabase } from '@/services/database/reader-database';
@@ -9,10 +9,10 @@ export type ReadingLog = Awaited<ReturnType<typeof loadReadingLog>>;
 /** The read days and pace changes from which the streak is computed. */
 export async function loadReadingLog(database: ReaderDatabase) {
   const [dayRows, paceChanges] = await Promise.all([
-    database.readRows<{ date: string; verses_read: number }>('SELECT * FROM read_day'),
-    database.readRows<PaceChange>('SELECT date, pace FROM pace_change ORDER BY id'),
+    database.readTable<[LocalDate, number]>('read_day', 'json_array(date, verses_read)'),
+    database.readTable<PaceChange>('pace_change', "json_object('date', date, 'pace', pace)"),
   ]);
-  const verseCounts = new Map(dayRows.map((row) => [row.date, row.verses_read]));
+  const verseCounts = new Map(dayRows);
   const store = createStore<ReadingHistory>(() => ({
     readDays: [...verseCounts.keys()],
     paceChanges,

@@ -12,9 +12,7 @@ export async function labelEntryRanges(
   bible: Bible,
   entries: readonly StudyEntry[]
 ): Promise<LabelledEntry[]> {
-  const renumberedVerses = await bible.listRenumberedVerses(
-    entries.flatMap(({ startRef, endRef }) => [startRef, endRef])
-  );
+  const renumberedVerses = await bible.listRenumberedVerses();
 
   function findAddresses(ref: Ref): VerseAddress[] {
     const renumbered = renumberedVerses.filter((verse) => verse.ref === ref);

@@ -39,13 +39,12 @@ export function createResponseCache(
   }
 
   return {
-    async readResponse(key: string): Promise<CachedResponse | undefined> {
+    async readResponse(key: string): Promise<CachedResponse | null> {
       const database = await getDatabase();
-      const [response] = await database.getAllAsync<CachedResponse>(
+      return database.getFirstAsync<CachedResponse>(
         'SELECT etag, json FROM response WHERE key = ?',
         [key]
       );
-      return response;
     },
 
     async markUsed(key: string): Promise<void> {

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { afterAll, expect, it, vi } from 'vitest';
 import { openTestDatabase } from '@/__tests__/support/sqlite';
 import { createTestDevice, launchRuntime } from '@/__tests__/support/test-device';
+import { createResponseCache } from '@/services/study/response-cache';
 
 const rootDirectory = fs.mkdtempSync(path.join(tmpdir(), 'wicklight-phone-'));
 const cacheDirectory = path.join(rootDirectory, 'cache');
@@ -69,7 +70,8 @@ it('does not recopy an intact file', async () => {
 });
 
 it('replaces a damaged commentary cache', async () => {
-  const { responseCache } = await launchRuntime(device);
+  await launchRuntime(device);
+  const responseCache = createResponseCache(phoneDatabaseOpener.openCacheDatabase);
   fs.writeFileSync(
     path.join(cacheDirectory, 'databases', 'cache.db'),
     'not a database'.repeat(100)
