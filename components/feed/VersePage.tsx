@@ -10,6 +10,7 @@ import { useScreenReaderFocus } from '@/hooks/feed/use-screen-reader-focus';
 import type { Verse } from '@/lib/bible/verse';
 import { CONTENT_COLUMN, SPACING } from '@/theme/tokens';
 import { FONTS, SCRIPTURE_FONT_SIZES, SCRIPTURE_LEADING } from '@/theme/typography';
+import { SwipeHint } from './SwipeHint';
 
 const TITLE_SCALE = 0.68;
 
@@ -63,6 +64,7 @@ export function VersePage({ verse, isCurrent }: { verse: Verse; isCurrent: boole
         />
         <VerseCitation location={verse} testID={isCurrent ? 'verse-reference' : undefined} />
       </View>
+      {verse.index === 0 && <SwipeHint />}
     </ScrollView>
   );
 }

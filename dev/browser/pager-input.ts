@@ -12,6 +12,7 @@ export const CURRENT_PAGE_SELECTOR = '[data-slot] > [tabindex="0"]';
 const DRAG_START_PX = 6;
 const SWIPE_PX = 40;
 const WHEEL_GESTURE_GAP_MS = 120;
+const WHEEL_NOTCH_PX = 100;
 const KEY_DIRECTIONS: Record<string, Direction> = {
   ArrowDown: 1,
   PageDown: 1,
@@ -73,10 +74,14 @@ function listenForWheel(
   signal: AbortSignal
 ): void {
   let lastEventTime = Number.NEGATIVE_INFINITY;
+  let lastDeltaY = 0;
   function handleWheel({ deltaY, timeStamp }: WheelEvent): void {
     if (deltaY === 0) return;
-    const isNewGesture = timeStamp - lastEventTime > WHEEL_GESTURE_GAP_MS;
+    // A mouse repeats one large delta for each notch, while a trackpad's deltas decay.
+    const isNotch = deltaY === lastDeltaY && Math.abs(deltaY) >= WHEEL_NOTCH_PX;
+    const isNewGesture = isNotch || timeStamp - lastEventTime > WHEEL_GESTURE_GAP_MS;
     lastEventTime = timeStamp;
+    lastDeltaY = deltaY;
     if (isNewGesture && !findScrollableText(viewport, deltaY)) onTurn(Math.sign(deltaY));
   }
   viewport.addEventListener('wheel', handleWheel, { signal, passive: true });

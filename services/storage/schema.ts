@@ -12,8 +12,8 @@ import {
 import { PLAN_STATUSES, PRODUCT_IDS } from '@/lib/plans/plan';
 import { SLEEP_TIMERS, TEXT_SIZES, THEME_PREFERENCES } from '@/lib/settings/preferences';
 
-// Everything that the app keeps in AsyncStorage, one key for each field. A new field needs only a
-// default. A field whose shape changes needs a new name and a migration from the old one.
+// The reader's state in AsyncStorage, one key for each field. A new field needs only a default.
+// A field whose shape changes needs a new name and a migration from the old one.
 
 const planSchema = type({
   product: enums(PRODUCT_IDS),
