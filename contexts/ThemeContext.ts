@@ -9,7 +9,7 @@ export function useColors(): Colors {
 }
 
 /** Returns a hook for a style sheet that is built once for each theme. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles
 ): () => Styles {
   const sheets: Partial<Record<ThemeName, Styles>> = {};

@@ -65,12 +65,12 @@ export async function launchRuntime(device = createTestDevice(), storage = creat
 
     async signIn({ token, account }) {
       await runtime.session.signIn({ token, user: account });
-      await runtime.syncNow();
+      await runtime.runSync();
     },
 
     async relaunch() {
       runtime.deviceStatus.setState({ isOnline: false });
-      await runtime.syncNow();
+      await runtime.runSync();
       await storage.writeQueue.flush();
       return launchRuntime(device, storage);
     },

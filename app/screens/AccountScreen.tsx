@@ -18,7 +18,7 @@ import { showToast } from '@/services/toast/toasts';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
-  const { session, syncNow } = useRuntime();
+  const { session, runSync } = useRuntime();
   const [account] = useDeviceState('account');
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -29,7 +29,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
 
   const signOut = useMutation({
     // The latest position and Amens go to the account before its token ends.
-    mutationFn: () => syncNow().then(session.signOut),
+    mutationFn: () => runSync().then(session.signOut),
     onSuccess: () => closeScreen(t('account.signedOut')),
   });
 

@@ -28,7 +28,7 @@ function StoreUnavailable() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { accountId } = useAccountScope();
-  const sync = useMutation({ mutationFn: useRuntime().syncNow });
+  const sync = useMutation({ mutationFn: useRuntime().runSync });
   return (
     <StatusMessage
       icon="storefront-outline"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { VerseCard } from '@/components/scripture/VerseCard';
+import { ScriptureCard } from '@/components/scripture/ScriptureCard';
 import { StreakCard } from '@/components/today/StreakCard';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScrollBody, TabScreen } from '@/components/ui/Screen';
@@ -18,7 +18,7 @@ export function TodayScreen() {
     <TabScreen title={t('tabs.Today')}>
       <ScrollBody>
         {verse ? (
-          <VerseCard
+          <ScriptureCard
             title={t('today.dailyVerse')}
             verse={verse}
             onPress={() => reading.jumpToVerse(verse, 'daily')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MemberGate } from '@/components/account/MemberGate';
 import { PostBoard } from '@/components/community/PostBoard';
-import { VerseQuote } from '@/components/scripture/VerseQuote';
+import { QuotedVerse } from '@/components/scripture/QuotedVerse';
 import { StackScreen } from '@/components/ui/Screen';
 import { useAccountScope } from '@/hooks/account/use-account-scope';
 import type { ScreenProps } from '@/hooks/app/use-app-navigation';
@@ -24,7 +24,7 @@ function Voices({ verse }: { verse: Verse }) {
       emptyIcon="chatbubbles-outline"
       header={
         <View style={styles.quote}>
-          <VerseQuote verse={verse} />
+          <QuotedVerse verse={verse} />
         </View>
       }
     />
@@ -36,7 +36,7 @@ export function VoicesScreen({ route }: ScreenProps<'Voices'>) {
   const { verse } = route.params;
   return (
     <StackScreen title={t('voices.title')}>
-      <MemberGate message={t('voices.invitation')} header={<VerseQuote verse={verse} />}>
+      <MemberGate message={t('voices.invitation')} header={<QuotedVerse verse={verse} />}>
         <Voices verse={verse} />
       </MemberGate>
     </StackScreen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BarButton } from '@/components/ui/BarButton';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { CONTENT_COLUMN } from '@/theme/tokens';
 
 const TABS = [
@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.page },
   tabs: CONTENT_COLUMN,
 }));

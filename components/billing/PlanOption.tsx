@@ -4,7 +4,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { TRIAL_DAYS } from '@/lib/plans/plan';
 import { hasTrial, type Product } from '@/services/billing/billing';
 import { RADII, SPACING } from '@/theme/tokens';
@@ -39,7 +39,7 @@ export function PlanOption({ product, isSelected, onSelect }: PlanOptionProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { CharacterCounter, Input, TextField } from '@/components/ui/TextField';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { Input, LengthCounter, TextField } from '@/components/ui/TextField';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useDeviceState } from '@/hooks/app/use-device-state';
 import type { ComposerState } from '@/hooks/community/use-composer';
 import type { PostType } from '@/lib/community/posts';
@@ -68,7 +68,7 @@ export function Composer({ type, composer, onSubmitted }: ComposerProps) {
           style={styles.sendButton}
         />
       </Row>
-      {body !== '' && <CharacterCounter text={body} limit={TEXT_LIMITS.post} />}
+      {body !== '' && <LengthCounter text={body} limit={TEXT_LIMITS.post} />}
       {isSheetOpen && (
         <FirstPostSheet onAccepted={submitDraft} onClose={() => setIsSheetOpen(false)} />
       )}
@@ -76,7 +76,7 @@ export function Composer({ type, composer, onSubmitted }: ComposerProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   composer: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

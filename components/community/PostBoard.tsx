@@ -8,8 +8,8 @@ import { Column } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBufferedPosts } from '@/hooks/community/use-buffered-posts';
 import { useComposer } from '@/hooks/community/use-composer';
-import { useHeldArrivals } from '@/hooks/community/use-held-arrivals';
 import type { PostFeed } from '@/hooks/community/use-post-feed';
 import type { Prayer, Voice } from '@/lib/community/posts';
 import { Composer } from './Composer';
@@ -36,13 +36,13 @@ export function PostBoard<Item extends Voice | Prayer>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const [menuPost, setMenuPost] = useState<Item>();
   const { pendingPost, ...composer } = useComposer(feed);
-  const { readablePosts, heldCount, releaseArrivals } = useHeldArrivals(feed.posts ?? []);
+  const { visiblePosts, bufferedCount, flushBufferedPosts } = useBufferedPosts(feed.posts ?? []);
   const posts = pendingPost
-    ? [pendingPost, ...readablePosts.filter(({ id }) => id !== pendingPost.id)]
-    : readablePosts;
+    ? [pendingPost, ...visiblePosts.filter(({ id }) => id !== pendingPost.id)]
+    : visiblePosts;
 
   function showNewest(): void {
-    releaseArrivals();
+    flushBufferedPosts();
     // The new rows must be laid out first, or the list keeps the old first row in view.
     requestAnimationFrame(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }));
   }
@@ -76,10 +76,10 @@ export function PostBoard<Item extends Voice | Prayer>({
           renderItem={renderPost}
           onRefresh={() => feed.refresh().then(showNewest)}
         />
-        {heldCount > 0 && (
+        {bufferedCount > 0 && (
           <View style={styles.arrivals}>
             <Touchable onPress={showNewest}>
-              <Pill isFilled label={t(`posts.${type}.arrivals`, { total: heldCount })} />
+              <Pill isFilled label={t(`posts.${type}.arrivals`, { total: bufferedCount })} />
             </Touchable>
           </View>
         )}

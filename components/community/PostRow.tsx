@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import type { Post } from '@/lib/community/posts';
 import { formatAge } from '@/services/language/format';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
@@ -59,7 +59,7 @@ export function PostRow({ post, isPending, onOpenMenu, children }: PostRowProps)
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   row: {
     flexDirection: 'row',
     gap: SPACING.md,

@@ -40,7 +40,7 @@ export function PrayerActions({
     );
   }
 
-  function addPrayer(): void {
+  function markAsPrayed(): void {
     if (hasPrayed) return;
     const expected = { hasPrayed: true, prayedCount: prayedCount + 1 };
     applyOptimistically(expected, { hasPrayed, prayedCount }, markPrayed({ client, path: { id } }));
@@ -57,7 +57,7 @@ export function PrayerActions({
         <TextButton
           icon={hasPrayed ? 'heart' : 'heart-outline'}
           label={t(hasPrayed ? 'prayers.hasPrayed' : 'prayers.markPrayed')}
-          onPress={addPrayer}
+          onPress={markAsPrayed}
         />
       )}
       {prayedCount > 0 && (

@@ -5,7 +5,7 @@ import { BarButton } from '@/components/ui/BarButton';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 import { useReading } from '@/hooks/bible/use-reading';
 import { useVerseCounts } from '@/hooks/feed/use-verse-counts';
@@ -76,7 +76,7 @@ export function ActionBar() {
   return <View style={useStyles().container}>{!isOnEndPage && <VerseButtons />}</View>;
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   container: {
     ...CONTENT_COLUMN,
     height: BAR_HEIGHT,

@@ -11,7 +11,7 @@ import type { VerseCounts } from '@/services/community/verse-counts';
 import { playTapHaptic } from '@/services/device/haptics';
 import { formatCount } from '@/services/language/format';
 
-function IgnitingFlame() {
+function AnimatedFlame() {
   return (
     <Animated.View entering={ZoomIn.springify()}>
       <Icon name="flame" color="flame" />
@@ -22,8 +22,8 @@ function IgnitingFlame() {
 export function AmenButton({ verse, counts }: { verse: Verse; counts: readonly VerseCounts[] }) {
   const { t } = useTranslation();
   const { accountStore } = useAccountScope();
-  const { litRefs, count } = computeAmenState(verse, counts, useStore(accountStore));
-  const isLit = litRefs.length > 0;
+  const { amenRefs, count } = computeAmenState(verse, counts, useStore(accountStore));
+  const hasAmen = amenRefs.length > 0;
   // The flame animates when it is tapped, and not when a swipe reaches a lit verse.
   const [tappedRef, setTappedRef] = useState<string>();
 
@@ -36,13 +36,13 @@ export function AmenButton({ verse, counts }: { verse: Verse; counts: readonly V
   return (
     <BarButton
       label={count > 0 ? formatCount(count) : t('feed.amen')}
-      aria-label={t(isLit ? 'feed.removeAmen' : 'feed.sayAmen', { total: count })}
+      aria-label={t(hasAmen ? 'feed.removeAmen' : 'feed.sayAmen', { total: count })}
       onPress={handlePress}
     >
-      {isLit && tappedRef === verse.ref ? (
-        <IgnitingFlame />
+      {hasAmen && tappedRef === verse.ref ? (
+        <AnimatedFlame />
       ) : (
-        <Icon name={isLit ? 'flame' : 'flame-outline'} color={isLit ? 'flame' : 'text'} />
+        <Icon name={hasAmen ? 'flame' : 'flame-outline'} color={hasAmen ? 'flame' : 'text'} />
       )}
     </BarButton>
   );

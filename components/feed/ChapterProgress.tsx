@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useReading } from '@/hooks/bible/use-reading';
 import type { ReadingState } from '@/services/reading/reading-state';
 
@@ -30,7 +30,7 @@ export function ChapterProgress() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   track: { backgroundColor: colors.line },
   fill: { height: 2, backgroundColor: colors.accent },
 }));

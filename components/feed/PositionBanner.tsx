@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useReading } from '@/hooks/bible/use-reading';
 import { formatLocationLabel } from '@/lib/bible/verse';
 import { CONTENT_COLUMN, SIZES, SPACING } from '@/theme/tokens';
@@ -70,7 +70,7 @@ export function PositionBanner() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   container: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   banner: { borderRadius: SIZES.touchTarget / 2, backgroundColor: colors.accent },
   action: {

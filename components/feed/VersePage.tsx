@@ -3,7 +3,7 @@ import { ScrollView, Text, View } from 'react-native';
 import { ScriptureText } from '@/components/scripture/ScriptureText';
 import { VerseCitation } from '@/components/scripture/VerseCitation';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useDeviceState } from '@/hooks/app/use-device-state';
 import { useSpokenVerse } from '@/hooks/bible/use-spoken-verse';
 import { useScreenReaderFocus } from '@/hooks/feed/use-screen-reader-focus';
@@ -69,7 +69,7 @@ export function VersePage({ verse, isCurrent }: { verse: Verse; isCurrent: boole
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   page: { flexGrow: 1, justifyContent: 'center' },
   verse: { ...CONTENT_COLUMN, gap: SPACING.lg, padding: SPACING.xxl },
   title: { fontFamily: FONTS.scriptureItalic, color: colors.muted },

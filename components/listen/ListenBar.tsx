@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useDeviceState } from '@/hooks/app/use-device-state';
 import { formatDate } from '@/services/language/format';
 import { showToast } from '@/services/toast/toasts';
@@ -63,7 +63,7 @@ export function ListenBar() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   container: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
   bar: {
     marginBottom: SPACING.sm,

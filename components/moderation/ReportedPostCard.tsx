@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { VerseQuote } from '@/components/scripture/VerseQuote';
+import { QuotedVerse } from '@/components/scripture/QuotedVerse';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -21,7 +21,7 @@ type QueueItem = ListModerationQueueResponse['items'][number];
 
 function ReportedVerse({ verseRef }: { verseRef: string }) {
   const { data: verse } = useVerse(verseRef);
-  return verse ? <VerseQuote verse={verse} /> : null;
+  return verse ? <QuotedVerse verse={verse} /> : null;
 }
 
 export function ReportedPostCard({ item }: { item: QueueItem }) {

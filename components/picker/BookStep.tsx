@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VerseCard } from '@/components/scripture/VerseCard';
+import { ScriptureCard } from '@/components/scripture/ScriptureCard';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/Screen';
 import { Input } from '@/components/ui/TextField';
@@ -57,7 +57,7 @@ export function BookStep({ bible, currentBook, onSelectBook, onSelectVerse }: Bo
         clearButtonMode="while-editing"
       />
       {result?.outcome === 'found' && (
-        <VerseCard verse={result.verse} onPress={() => onSelectVerse(result.verse)} />
+        <ScriptureCard verse={result.verse} onPress={() => onSelectVerse(result.verse)} />
       )}
       {result?.outcome === 'missing' && (
         <Notice message={t('picker.missing', { code, reference: result.label })} />

@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
 interface OptionGridProps {
@@ -48,7 +48,7 @@ export function OptionGrid({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { padding: SPACING.xs },
   option: {

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useVerse } from '@/hooks/bible/use-verse';
 import { formatLocationLabel } from '@/lib/bible/verse';
 import type { SavedVerse } from '@/services/saved/saved-verses';
@@ -73,7 +73,7 @@ export function SavedRow({ saved }: { saved: SavedVerse }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   row: {
     minHeight: ROW_HEIGHT,
     borderTopWidth: 1,

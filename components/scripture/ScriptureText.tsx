@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import type { Verse } from '@/lib/bible/verse';
 import { splitIntoLines, type TextRun } from '@/lib/bible/verse-lines';
 import { FONTS, SCRIPTURE_LEADING } from '@/theme/typography';
@@ -55,7 +55,7 @@ export function ScriptureText({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   line: { fontFamily: FONTS.scripture, color: colors.text },
   red: { color: colors.wordsOfJesus },
   italic: { fontFamily: FONTS.scriptureItalic },

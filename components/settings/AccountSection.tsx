@@ -10,7 +10,7 @@ import { formatDate } from '@/services/language/format';
 function SyncRow({ accountId }: { accountId: string }) {
   const { t } = useTranslation();
   const [record] = useDeviceState('positionSync');
-  const sync = useMutation({ mutationFn: useRuntime().syncNow });
+  const sync = useMutation({ mutationFn: useRuntime().runSync });
   const syncedAt = record?.accountId === accountId ? record.syncedAt : null;
   return (
     <ListRow

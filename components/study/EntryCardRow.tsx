@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useTextSharing } from '@/hooks/app/use-text-sharing';
 import { formatSharedEntry, formatSourceCitation } from '@/services/study/entry-citation';
 import type { LabelledEntry } from '@/services/study/entry-ranges';
@@ -107,7 +107,7 @@ export function EntryCardRow({ row, onToggleFold, onReport }: EntryCardRowProps)
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   slice: {
     gap: SPACING.sm,
     marginHorizontal: SPACING.xl,

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { VerseQuote } from '@/components/scripture/VerseQuote';
+import { QuotedVerse } from '@/components/scripture/QuotedVerse';
 import { ConnectionNotice } from '@/components/ui/ConnectionNotice';
 import { ListItemFrame } from '@/components/ui/ListItemFrame';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -48,7 +48,7 @@ export function EntryList({ verse, onReport }: { verse: Verse; onReport(entryId:
   const header = (
     <>
       <ListItemFrame>
-        <VerseQuote verse={verse} />
+        <QuotedVerse verse={verse} />
         {!readsEnglish && (
           <Text variant="caption" color="muted">
             {t('study.inEnglish')}

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { formatLocationLabel, type Verse } from '@/lib/bible/verse';
 import { SPACING } from '@/theme/tokens';
 
@@ -45,7 +45,7 @@ export function VerseStepper({ verse, onStep }: { verse: Verse; onStep(verse: Ve
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   bar: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,

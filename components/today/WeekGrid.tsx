@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import type { LocalDate } from '@/lib/dates/local-date';
 import type { Streak } from '@/lib/streak/streak';
 import { formatDate } from '@/services/language/format';
@@ -37,7 +37,7 @@ export function WeekGrid({ week, today }: { week: Streak['week']; today: LocalDa
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   day: { alignItems: 'center', gap: SPACING.xs },
   circle: {
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
+import { defineStyles, useColors } from '@/contexts/ThemeContext';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -42,7 +42,7 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   plain: {
     flexDirection: 'row',
     alignItems: 'center',

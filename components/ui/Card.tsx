@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { RADII, SPACING } from '@/theme/tokens';
 
 export function Card({ style, ...props }: ViewProps) {
@@ -10,7 +10,7 @@ export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   card: {
     gap: SPACING.md,
     padding: SPACING.lg,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { SIZES, SPACING } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -28,6 +28,6 @@ export function ConnectionNotice({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   notice: { paddingHorizontal: SPACING.xl, borderTopWidth: 1, borderTopColor: colors.line },
 }));

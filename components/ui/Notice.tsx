@@ -1,4 +1,4 @@
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { formatError } from '@/services/language/format';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
@@ -27,7 +27,7 @@ export function ErrorNotice({ error }: { error: unknown }) {
   return error ? <Notice message={formatError(error)} /> : null;
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   notice: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

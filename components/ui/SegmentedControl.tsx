@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { RADII, SPACING } from '@/theme/tokens';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   segment: {
     flexGrow: 1,

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { CONTENT_COLUMN, DURATIONS_MS, RADII, SPACING } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -109,7 +109,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: RADII.card,

@@ -7,7 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { RADII, SPACING } from '@/theme/tokens';
 
 const BAR_WIDTHS = ['35%', '100%', '94%', '60%'] as const;
@@ -37,7 +37,7 @@ export function Skeleton() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   container: { gap: SPACING.md, padding: SPACING.xl },
   bar: { height: SPACING.md, borderRadius: RADII.skeleton, backgroundColor: colors.line },
 }));

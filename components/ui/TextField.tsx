@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { createThemedStyles, useColors } from '@/contexts/ThemeContext';
+import { defineStyles, useColors } from '@/contexts/ThemeContext';
 import { countCharacters } from '@/lib/text/user-text';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 import { TEXT_VARIANTS } from '@/theme/typography';
@@ -33,7 +33,7 @@ export function Input({ label, isInSheet, style, ...props }: InputProps) {
 }
 
 /** Text past the limit is never cut off. The counter says how much to remove. */
-export function CharacterCounter({ text, limit }: { text: string; limit: number }) {
+export function LengthCounter({ text, limit }: { text: string; limit: number }) {
   const { t } = useTranslation();
   const count = countCharacters(text);
   return count > limit ? (
@@ -59,7 +59,7 @@ export function TextField({ errorMessage, characterLimit, ...props }: TextFieldP
           {props.label}
         </Text>
         {characterLimit !== undefined && (
-          <CharacterCounter text={props.value} limit={characterLimit} />
+          <LengthCounter text={props.value} limit={characterLimit} />
         )}
       </Row>
       <Input style={props.multiline && styles.multiline} {...props} />
@@ -68,7 +68,7 @@ export function TextField({ errorMessage, characterLimit, ...props }: TextFieldP
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   input: {
     minHeight: SIZES.button,
     padding: SPACING.md,

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { hideToast, type Toast, toastStore } from '@/services/toast/toasts';
 import { SIZES, SPACING } from '@/theme/tokens';
@@ -38,7 +38,7 @@ export function ToastHost() {
   const { message, action } = toast;
   return (
     <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Row role="status" gap="lg" style={[styles.toast, !action && styles.untouchable]}>
+      <Row role="status" gap="lg" style={[styles.toast, !action && styles.nonInteractive]}>
         <Text variant="caption" color="page" style={styles.message}>
           {message}
         </Text>
@@ -57,7 +57,7 @@ export function ToastHost() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   host: {
     position: 'absolute',
     left: SPACING.xl,
@@ -72,5 +72,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
   },
   message: { paddingVertical: SPACING.md },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
 }));

@@ -15,7 +15,7 @@ export type ComposerState = Omit<ReturnType<typeof useComposer>, 'pendingPost'>;
 
 /** The stored draft of a feed, and its delivery. The draft stays until the server confirms it. */
 export function useComposer<Item extends Voice | Prayer>({ source, overlay }: PostFeed<Item>) {
-  const { deviceStore, syncNow } = useRuntime();
+  const { deviceStore, runSync } = useRuntime();
   const { client, accountStore } = useAccountScope();
   const draft = useStore(accountStore, (state) => state.drafts[source.draftKey] ?? EMPTY_DRAFT);
 
@@ -32,7 +32,7 @@ export function useComposer<Item extends Voice | Prayer>({ source, overlay }: Po
     const { data } = await createPost().catch((error: unknown) => {
       if (!hasErrorCode(error, 'plan_required')) throw error;
       // A purchase or renewal may not have reached the server yet.
-      return syncNow().then(createPost);
+      return runSync().then(createPost);
     });
     return data;
   }

@@ -12,7 +12,7 @@ interface BookName {
 /** The Greek additions that follow have refs, but are read as part of Esther and Daniel. */
 const SELECTABLE_BOOK_COUNT = 73;
 
-const FILLER_WORDS = new Set(
+const IGNORED_WORDS = new Set(
   [
     'the of to book gospel according letter epistle saint st',
     'el la los de del a libro evangelio segun carta epistola san s',
@@ -45,7 +45,7 @@ function createKey(name: string): string {
   const words: string[] = foldCaseAndAccents(name).match(/[a-z\d]+/g) ?? [];
   // The last word always belongs to the name, which it may abbreviate: "de", "1 the", "1re".
   const nameIndex = words.findIndex(
-    (word, index) => index === words.length - 1 || !(FILLER_WORDS.has(word) || parseOrdinal(word))
+    (word, index) => index === words.length - 1 || !(IGNORED_WORDS.has(word) || parseOrdinal(word))
   );
   const ordinal = words.slice(0, nameIndex).map(parseOrdinal).find(Boolean) ?? '';
   return `${ordinal}${words.slice(nameIndex).join('')}`;

@@ -17,7 +17,7 @@ export type Access = ReturnType<typeof createAccess>;
 /** Combines the last known plans of the store and of the server into one access decision. */
 export function createAccess(billing: Billing | null, deviceStore: DeviceStore) {
   const isConfirmed = { store: false, server: false };
-  let storeAnswerCount = 0;
+  let storeResponseCount = 0;
 
   function selectPlan() {
     const { storePlan, serverPlan } = deviceStore.getState();
@@ -36,10 +36,11 @@ export function createAccess(billing: Billing | null, deviceStore: DeviceStore) 
     if (state.serverPlan !== previous.serverPlan) store.setState(selectPlan());
   });
 
-  function applyStoreAnswer(purchase: Purchase | null, isAnswerConfirmed: boolean): void {
-    storeAnswerCount += 1;
-    isConfirmed.store = isAnswerConfirmed;
-    if (purchase || isAnswerConfirmed) deviceStore.setState({ storePlan: purchase?.plan ?? null });
+  function applyStoreResponse(purchase: Purchase | null, isResponseConfirmed: boolean): void {
+    storeResponseCount += 1;
+    isConfirmed.store = isResponseConfirmed;
+    if (purchase || isResponseConfirmed)
+      deviceStore.setState({ storePlan: purchase?.plan ?? null });
     store.setState({ ...selectPlan(), purchase });
   }
 
@@ -47,14 +48,14 @@ export function createAccess(billing: Billing | null, deviceStore: DeviceStore) 
     store,
 
     async refreshStorePlan(): Promise<void> {
-      const countAtStart = storeAnswerCount;
+      const countAtStart = storeResponseCount;
       const answer = await billing?.current().catch(() => undefined);
       // A purchase that completed meanwhile is newer than this answer.
-      if (storeAnswerCount === countAtStart)
-        applyStoreAnswer(answer?.purchase ?? null, answer?.isConfirmed ?? false);
+      if (storeResponseCount === countAtStart)
+        applyStoreResponse(answer?.purchase ?? null, answer?.isConfirmed ?? false);
     },
 
-    applyServerAnswer(accountId: string, answer: { plan: Plan | null; isActive: boolean }): void {
+    applyServerResponse(accountId: string, answer: { plan: Plan | null; isActive: boolean }): void {
       const { plan, isActive } = answer;
       const { storePlan } = deviceStore.getState();
       // A copy of this device's own purchase is not kept, or it would outlive the store's "expired".
@@ -71,7 +72,7 @@ export function createAccess(billing: Billing | null, deviceStore: DeviceStore) 
 
     async purchaseProduct(productId: ProductId): Promise<PurchaseResult['outcome']> {
       const result = await billing?.purchase(productId).catch(() => undefined);
-      if (result?.outcome === 'purchased') applyStoreAnswer(result.purchase, true);
+      if (result?.outcome === 'purchased') applyStoreResponse(result.purchase, true);
       return result?.outcome ?? 'failed';
     },
 
@@ -80,7 +81,7 @@ export function createAccess(billing: Billing | null, deviceStore: DeviceStore) 
       if (!purchases) return 'unavailable';
       const knownPlans = purchases.map(({ plan }) => ({ plan, isConfirmed: true }));
       const { plan, isActive } = selectEffectivePlan(knownPlans, Date.now());
-      applyStoreAnswer(purchases.find((purchase) => purchase.plan === plan) ?? null, true);
+      applyStoreResponse(purchases.find((purchase) => purchase.plan === plan) ?? null, true);
       return isActive ? 'restored' : 'none';
     },
   };

@@ -6,7 +6,7 @@ import type { VerseCounts } from './verse-counts';
 
 export interface AmenState {
   /** The verse's refs that have this reader's Amen. The flame is lit if there are any. */
-  litRefs: Ref[];
+  amenRefs: Ref[];
   count: number;
 }
 
@@ -16,13 +16,13 @@ export function computeAmenState(
   counts: readonly VerseCounts[],
   { pendingAmens, confirmedAmens }: Pick<AccountState, 'pendingAmens' | 'confirmedAmens'>
 ): AmenState {
-  const state: AmenState = { litRefs: [], count: 0 };
+  const state: AmenState = { amenRefs: [], count: 0 };
   for (const ref of verse.refs) {
     const server = counts.find((item) => item.ref === ref);
-    const isLit = pendingAmens[ref] ?? server?.amen ?? confirmedAmens.includes(ref);
+    const hasAmen = pendingAmens[ref] ?? server?.amen ?? confirmedAmens.includes(ref);
     const othersCount = server ? server.amenCount - Number(server.amen) : 0;
-    state.count += othersCount + Number(isLit);
-    if (isLit) state.litRefs.push(ref);
+    state.count += othersCount + Number(hasAmen);
+    if (hasAmen) state.amenRefs.push(ref);
   }
   return state;
 }
@@ -34,8 +34,8 @@ export function toggleAmen(
   counts: readonly VerseCounts[]
 ): void {
   const state = accountStore.getState();
-  const { litRefs } = computeAmenState(verse, counts, state);
-  const intents = litRefs.length > 0 ? litRefs.map((ref) => [ref, false]) : [[verse.ref, true]];
+  const { amenRefs } = computeAmenState(verse, counts, state);
+  const intents = amenRefs.length > 0 ? amenRefs.map((ref) => [ref, false]) : [[verse.ref, true]];
   accountStore.setState({
     pendingAmens: { ...state.pendingAmens, ...Object.fromEntries(intents) },
   });

@@ -22,11 +22,11 @@ export function openPostSocket(options: PostSocketOptions): () => void {
     transports: ['websocket'],
     forceNew: true,
     timeout: REQUEST_TIMEOUT_MS,
-    auth: (send) => credentials.getToken().then((token) => send({ token }), retryLater),
+    auth: (send) => credentials.getToken().then((token) => send({ token }), scheduleReconnect),
   });
 
   /** Socket.IO reconnects with backoff after a drop, but not after the server refuses it. */
-  function retryLater(): void {
+  function scheduleReconnect(): void {
     socket.disconnect();
     clearTimeout(retryTimer);
     retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS * (0.5 + Math.random()));
@@ -34,13 +34,13 @@ export function openPostSocket(options: PostSocketOptions): () => void {
 
   socket.on('connect', () => {
     socket.emit('subscribe', { topics: [...topics] }, ({ ok }) =>
-      ok ? onSubscribed() : retryLater()
+      ok ? onSubscribed() : scheduleReconnect()
     );
   });
   socket.on('connect_error', (error) => {
     onDisconnected();
     if (error.message === 'unauthenticated') credentials.onUnauthenticated();
-    else if (!socket.active) retryLater();
+    else if (!socket.active) scheduleReconnect();
   });
   socket.on('disconnect', (reason) => {
     // The token has ended. The refused handshake confirms it.

@@ -6,7 +6,7 @@ import type { Library } from '@/services/bible/library';
 import type { ReaderDatabase } from '@/services/database/reader-database';
 import { loadPosition, type ReadingPosition, savePosition } from './stored-position';
 
-export interface VerseView {
+export interface LoadedVerses {
   bible: Bible;
   /** The verse on screen. */
   verse: Verse;
@@ -14,7 +14,7 @@ export interface VerseView {
   nearbyVerses: readonly Verse[];
 }
 
-export interface ReadingState extends VerseView {
+export interface ReadingState extends LoadedVerses {
   position: ReadingPosition;
   /** Set while `verse` is on a jump, during which `position` stays where it was. */
   jumpOrigin: JumpOrigin | null;
@@ -29,7 +29,7 @@ export type ReadingStore = StoreApi<ReadingState>;
 const LOAD_RADIUS = 48;
 const RELOAD_MARGIN = 24;
 
-export function findNearbyVerse({ nearbyVerses }: VerseView, index: number): Verse | undefined {
+export function findNearbyVerse({ nearbyVerses }: LoadedVerses, index: number): Verse | undefined {
   return nearbyVerses[index - (nearbyVerses[0]?.index ?? 0)];
 }
 
@@ -38,13 +38,13 @@ export function loadNearbyVerses(bible: Bible, index: number): Promise<Verse[]> 
 }
 
 /** Whether enough verses are loaded on both sides of `index`. */
-export function hasLoadedMargin(view: VerseView, index: number): boolean {
+export function hasLoadedMargin(view: LoadedVerses, index: number): boolean {
   const firstIndex = Math.max(index - RELOAD_MARGIN, 0);
   const lastIndex = Math.min(index + RELOAD_MARGIN, view.bible.verseCount - 1);
   return Boolean(findNearbyVerse(view, firstIndex) && findNearbyVerse(view, lastIndex));
 }
 
-export async function loadVerseView(library: Library, verse: Verse): Promise<VerseView> {
+export async function loadVerseView(library: Library, verse: Verse): Promise<LoadedVerses> {
   const bible = await library.getBible(verse.translationId);
   return { bible, verse, nearbyVerses: await loadNearbyVerses(bible, verse.index) };
 }

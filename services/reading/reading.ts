@@ -6,11 +6,11 @@ import type { Library } from '@/services/bible/library';
 import {
   findNearbyVerse,
   hasLoadedMargin,
+  type LoadedVerses,
   loadNearbyVerses,
   loadVerseView,
   type ReadingState,
   type ReadingStore,
-  type VerseView,
 } from './reading-state';
 import type { ReadingPosition } from './stored-position';
 
@@ -26,7 +26,7 @@ export function createReading(library: Library, store: ReadingStore) {
   /** The target of a step that ran ahead of the loaded verses. */
   let pendingIndex: number | undefined;
 
-  function showView(view: VerseView, changes: Partial<ReadingState>): void {
+  function showView(view: LoadedVerses, changes: Partial<ReadingState>): void {
     pendingIndex = undefined;
     store.setState({ ...view, ...changes, navigationCount: store.getState().navigationCount + 1 });
   }

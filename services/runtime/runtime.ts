@@ -69,7 +69,7 @@ export async function createRuntime({
     deviceStatus,
     isSwiping: feed.isMoving,
   });
-  const syncNow = runWhileSignedIn(session, (scope) => [
+  const runSync = runWhileSignedIn(session, (scope) => [
     positionSync.start(scope),
     startAmenSync(scope, deviceStatus),
     startAccountSync(scope, { session, access, deviceStatus }),
@@ -101,7 +101,7 @@ export async function createRuntime({
     session,
     access,
     positionSync,
-    syncNow,
+    runSync,
     listen,
     queryClient,
     study,

@@ -42,7 +42,7 @@ export function startAccountSync(
       ]);
       if (!signal.aborted) {
         session.setAccount(account.data);
-        access.applyServerAnswer(accountId, entitlement.data);
+        access.applyServerResponse(accountId, entitlement.data);
       }
     }
   }

@@ -37,14 +37,14 @@ it("ends a refunded plan at once, although the server's copy was active", async 
   const access = createTestAccess(ACTIVE_PLAN, {
     current: async () => ({ purchase, isConfirmed: true }),
   });
-  access.applyServerAnswer('account', { plan: ACTIVE_PLAN, isActive: true });
+  access.applyServerResponse('account', { plan: ACTIVE_PLAN, isActive: true });
   await access.refreshStorePlan();
   expect(access.store.getState().isActive).toBe(false);
 });
 
 it('gives no allowance to a plan that the server has ended', () => {
   const access = createTestAccess(null, null);
-  access.applyServerAnswer('account', { plan: LAPSED_PLAN, isActive: false });
+  access.applyServerResponse('account', { plan: LAPSED_PLAN, isActive: false });
   expect(access.store.getState().isActive).toBe(false);
 });
 

@@ -13,7 +13,7 @@ describe('a verse that covers several refs', () => {
   it('shows the Amens of all of them', () => {
     expect(computeAmenState(verse, counts, DEFAULT_ACCOUNT_STATE)).toEqual({
       count: 7,
-      litRefs: ['19.53.0'],
+      amenRefs: ['19.53.0'],
     });
   });
 

@@ -31,7 +31,7 @@ it('stays signed in while the keychain is locked', async () => {
     new Error('The keychain is locked')
   );
   const relaunched = await runtime.relaunch();
-  await relaunched.syncNow();
+  await relaunched.runSync();
   expect(relaunched.getScope().accountId).toBe(member.account.id);
 });
 

@@ -26,7 +26,7 @@ it('leaves the server at the last intent, however taps overlap requests and outa
         if (action === 'relaunch') runtime = await runtime.relaunch();
       }
       runtime.deviceStatus.setState({ isOnline: true });
-      await runtime.syncNow();
+      await runtime.runSync();
 
       const tapCount = actionList.filter((action) => action === 'tap').length;
       expect((await member.get('/counts?refs=43.3.16')).body.items[0].amen).toBe(

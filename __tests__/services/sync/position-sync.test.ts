@@ -51,7 +51,7 @@ it('ends with all three devices at the last reading, after any order of reads, o
           continue;
         }
         if (action !== 'sync') device.deviceStatus.setState({ isOnline: action === 'connect' });
-        await device.syncNow();
+        await device.runSync();
       }
       expect(devices.map((device) => device.getVerseLabel())).toEqual([
         lastReading,
@@ -75,7 +75,7 @@ it("asks before one account's reading replaces another's on a shared phone", asy
   const [first, second] = [await backend.signInMember(), await backend.signInMember()];
   const otherDevice = await launchSignedIn(second);
   await otherDevice.goToVerse('Psalm 23:4');
-  await otherDevice.syncNow();
+  await otherDevice.runSync();
 
   const sharedDevice = await launchSignedIn(first);
   await sharedDevice.goToVerse('Ruth 1:16');

@@ -1,5 +1,5 @@
 import { Column } from '@/components/ui/Layout';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { defineStyles } from '@/contexts/ThemeContext';
 import { useSpokenVerse } from '@/hooks/bible/use-spoken-verse';
 import type { Verse } from '@/lib/bible/verse';
 import { SPACING } from '@/theme/tokens';
@@ -7,7 +7,7 @@ import { SCRIPTURE_FONT_SIZES } from '@/theme/typography';
 import { ScriptureText } from './ScriptureText';
 import { VerseCitation } from './VerseCitation';
 
-export function VerseQuote({ verse }: { verse: Verse }) {
+export function QuotedVerse({ verse }: { verse: Verse }) {
   return (
     <Column gap="xs" style={useStyles().quote} {...useSpokenVerse(verse)}>
       <ScriptureText verse={verse} fontSize={SCRIPTURE_FONT_SIZES.S} isCompact />
@@ -16,7 +16,7 @@ export function VerseQuote({ verse }: { verse: Verse }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = defineStyles((colors) => ({
   quote: {
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.xs,

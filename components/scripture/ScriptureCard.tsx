@@ -12,7 +12,7 @@ interface VerseCardProps {
   onPress(): void;
 }
 
-export function VerseCard({ verse, title, onPress }: VerseCardProps) {
+export function ScriptureCard({ verse, title, onPress }: VerseCardProps) {
   return (
     <Touchable onPress={onPress}>
       <Card>
