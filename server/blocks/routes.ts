@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { POST_TYPES } from '@/lib/community/posts';
 import { getSession } from '@/server/auth/access';
-import { createListSchema, NO_CONTENT, timestampSchema } from '@/server/http/schemas';
+import {
+  createListSchema,
+  idParamsSchema,
+  NO_CONTENT,
+  timestampSchema,
+} from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
-import { idParamsSchema } from '@/server/posts/schemas';
 import { blockAuthor, deleteBlock, listBlocks } from './blocks';
 
 const blockSchema = z

@@ -46,4 +46,6 @@ export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+export const idParamsSchema = z.object({ id: z.guid() });
+
 export const NO_CONTENT = { 204: z.null() };

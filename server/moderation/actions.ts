@@ -5,7 +5,7 @@ import { lockBulkChanges, lockPost } from '@/server/posts/locks';
 import type { PostChange } from '@/server/posts/post-change';
 import { eraseDeletedPosts, setPostStatus } from '@/server/posts/post-status';
 import { createPostNotFoundError, type PostKey } from '@/server/posts/read-posts';
-import { assertStudyEntryExists, retireReportsBy } from '@/server/reports/reports';
+import { getStudyEntry, retireReportsBy } from '@/server/reports/reports';
 import type { ReportTarget } from '@/server/reports/schemas';
 import { banAuthor } from './bans';
 
@@ -36,7 +36,7 @@ async function moderateStudyEntry(transaction: Database, decision: Decision): Pr
   if (decision.action === 'ban') {
     throw new ApiError('invalid_request', 'The action ban does not apply to targetType study.');
   }
-  await assertStudyEntryExists(transaction, decision.targetId);
+  await getStudyEntry(transaction, decision.targetId);
   await transaction
     .updateTable('study_entry')
     .set({ hidden: decision.action === 'hide' })

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { MODERATION_ACTIONS } from '@/lib/community/moderation';
 import { getSession } from '@/server/auth/access';
-import { createListSchema, NO_CONTENT, timestampSchema } from '@/server/http/schemas';
+import {
+  createListSchema,
+  idParamsSchema,
+  NO_CONTENT,
+  timestampSchema,
+} from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
-import { idParamsSchema } from '@/server/posts/schemas';
 import { reportTargetSchema } from '@/server/reports/schemas';
 import { applyDecision } from './actions';
 import { deleteBan, listBans } from './bans';

@@ -1,8 +1,7 @@
-import { z } from 'zod';
 import { getSession } from '@/server/auth/access';
 import { createSession, signInResponseSchema } from '@/server/auth/sessions';
 import { ApiError } from '@/server/http/api-error';
-import { createListSchema, NO_CONTENT } from '@/server/http/schemas';
+import { createListSchema, idParamsSchema, NO_CONTENT } from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
 import { consumeRateLimit, getIpSubject } from '@/server/rate-limit/rate-limit';
 import {
@@ -102,7 +101,7 @@ export function registerPasskeyRoutes(server: Server, context: ServerContext): v
     {
       schema: {
         operationId: 'deletePasskey',
-        params: z.object({ id: z.guid() }),
+        params: idParamsSchema,
         response: NO_CONTENT,
       },
     },

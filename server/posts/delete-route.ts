@@ -1,9 +1,8 @@
 import type { PostType } from '@/lib/community/posts';
 import { getSession } from '@/server/auth/access';
-import { NO_CONTENT } from '@/server/http/schemas';
+import { idParamsSchema, NO_CONTENT } from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
 import { deletePost } from './delete-post';
-import { idParamsSchema } from './schemas';
 
 export function registerDeletePostRoute(
   server: Server,

@@ -22,8 +22,6 @@ export const prayerSchema = z
   .object({ ...postShape, ...prayedSchema.shape, isAnswered: z.boolean() })
   .meta({ id: 'Prayer' }) satisfies z.ZodType<Prayer>;
 
-export const idParamsSchema = z.object({ id: z.guid() });
-
 export const newPostSchema = z.object({
   id: z.guid(),
   body: createUserTextSchema(TEXT_LIMITS.post),

@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { PRAYERS_TOPIC } from '@/lib/community/events';
 import { TEXT_LIMITS } from '@/lib/text/user-text';
 import { getSession } from '@/server/auth/access';
-import { createListSchema, createUserTextSchema } from '@/server/http/schemas';
+import { createListSchema, createUserTextSchema, idParamsSchema } from '@/server/http/schemas';
 import type { Server, ServerContext } from '@/server/http/server-context';
 import { createPost } from '@/server/posts/create-post';
 import { registerDeletePostRoute } from '@/server/posts/delete-route';
 import { listPosts } from '@/server/posts/read-posts';
 import {
-  idParamsSchema,
   newPostSchema,
   postPageQuerySchema,
   prayedSchema,

@@ -10,13 +10,14 @@ import type { NewReport } from './schemas';
 
 export const REPORT_RATE_LIMIT = { name: 'reports', maxCount: 20, windowSeconds: 60 * 60 };
 
-export async function assertStudyEntryExists(database: Database, entryId: string): Promise<void> {
+export async function getStudyEntry(database: Database, entryId: string) {
   const entry = await database
     .selectFrom('study_entry')
-    .select('id')
+    .select('hidden')
     .where('id', '=', entryId)
     .executeTakeFirst();
   if (!entry) throw new ApiError('not_found', `No commentary entry has the id ${entryId}.`);
+  return entry;
 }
 
 /** A repeated report is ignored and is not rate-limited. */
@@ -42,8 +43,8 @@ export function createReport(
   return database.transaction().execute(async (transaction) => {
     assertNotBanned(await lockAccount(transaction, reporterId));
     if (report.targetType === 'study') {
-      await assertStudyEntryExists(transaction, report.targetId);
-      await insertReport(transaction, reporterId, report);
+      const { hidden } = await getStudyEntry(transaction, report.targetId);
+      if (!hidden) await insertReport(transaction, reporterId, report);
       return [];
     }
 

@@ -149,6 +149,13 @@ describe('a commentary entry', () => {
     expect(await listEntries(reader)).toHaveLength(1);
   });
 
+  test('stays out of the queue once hidden', async ({ testServer, moderator }) => {
+    const entry = await insertStudyEntry(testServer.database);
+    await sendAction(moderator, entry, 'hide');
+    await sendReports(testServer, entry, 1);
+    expect((await moderator.get('/moderation/queue')).body.items).toEqual([]);
+  });
+
   test('is hidden and restored by a moderator', async ({ testServer, reader, moderator }) => {
     const entry = await insertStudyEntry(testServer.database);
     await sendAction(moderator, entry, 'hide');
