@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { AccessibilityInfo, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, Share } from 'react-native';
 import { boolean, create, string, type } from 'superstruct';
 import { createApp } from '@/app/create-app';
 import { PhonePager } from '@/components/feed/PhonePager';
@@ -12,6 +12,8 @@ import { expoAudioPlayback } from '@/services/listen/expo-audio-playback';
 import { expoSpeechEngine } from '@/services/listen/expo-speech-engine';
 import { secureTokenStore } from '@/services/session/secure-token-store';
 import { phoneWidgetPublisher, registerWidgetTask } from '@/widgets/phone-widgets';
+
+const COLOR_SCHEMES = { system: 'unspecified', day: 'light', dark: 'dark' } as const;
 
 const { apiUrl, supportEmail, hasFirebase } = create(
   Constants.expoConfig?.extra,
@@ -38,6 +40,7 @@ registerRootComponent(
     widgets: phoneWidgetPublisher,
     crashReporter: createCrashlyticsReporter(hasFirebase),
     focusScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+    setSystemTheme: (preference) => Appearance.setColorScheme(COLOR_SCHEMES[preference]),
     shareText: (message) => Share.share({ message }),
   })
 );

@@ -1,5 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentType } from 'react';
+import { type ComponentType, useState } from 'react';
 import type { DeviceServices } from '@/services/device/device-services';
 import { createLauncher, type Launcher } from '@/services/runtime/launcher';
 import { Root } from './Root';
@@ -9,12 +9,15 @@ export function createApp(device: DeviceServices): ComponentType {
   void preventAutoHideAsync();
   let launcher: Launcher | undefined;
 
-  function getLauncher(): Launcher {
+  function attachLauncher(): Launcher {
+    // When Android recreates the activity in a live process, its link comes with no event.
+    void launcher?.store.getState().runtime?.openInitialLink();
     launcher ??= createLauncher(device);
     return launcher;
   }
 
   return function App() {
-    return <Root launcher={getLauncher()} />;
+    const [attachedLauncher] = useState(attachLauncher);
+    return <Root launcher={attachedLauncher} />;
   };
 }

@@ -13,6 +13,8 @@ import { browserSpeechEngine } from './browser/speech-engine';
 import { browserTokenStore } from './browser/token-store';
 import { browserWidgetPublisher } from './browser/widget-publisher';
 
+const COLOR_SCHEMES = { system: 'light dark', day: 'light', dark: 'dark' };
+
 registerRootComponent(
   createApp({
     apiUrl: readDevSetting('api-url') ?? 'http://127.0.0.1:3000',
@@ -28,6 +30,9 @@ registerRootComponent(
     widgets: browserWidgetPublisher,
     crashReporter: { reportError: (error, source) => console.error(`[${source}]`, error) },
     focusScreenReader,
+    setSystemTheme(preference) {
+      document.documentElement.style.colorScheme = COLOR_SCHEMES[preference];
+    },
     shareText,
   })
 );

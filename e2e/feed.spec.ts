@@ -158,11 +158,22 @@ test.describe('translations', () => {
   });
 });
 
-test('copying a verse includes its citation', async ({ openPhone }) => {
-  const phone = await openAtVerse(openPhone, 'King James', 'John 11:35');
-  await phone.tapButton('Verse actions');
-  await phone.tapButton('Copy');
-  await expect.poll(phone.readClipboard).toBe('Jesus wept.\n— John 11:35 KJV');
+for (const action of ['Copy', 'Share']) {
+  test(`${action} includes the verse's citation`, async ({ openPhone }) => {
+    const phone = await openAtVerse(openPhone, 'King James', 'John 11:35');
+    await phone.page.evaluate(() => navigator.clipboard.writeText(''));
+    await phone.tapButton('Verse actions');
+    await phone.tapButton(action);
+    await expect.poll(phone.readClipboard).toBe('Jesus wept.\n— John 11:35 KJV');
+  });
+}
+
+test('sheets and paging work with reduced motion', async ({ openPhone }) => {
+  const phone = await openAtVerse(openPhone, 'King James', 'John 11:35', {
+    reducedMotion: 'reduce',
+  });
+  await phone.swipe();
+  await phone.expectReference('John 11:36');
 });
 
 test('no frame of a launch has the system theme when the other one is chosen', async ({

@@ -57,6 +57,25 @@ test.describe('Today', () => {
     );
   });
 
+  test('a verse counts only after two seconds on screen', async ({ openPhone }) => {
+    const phone = await openPhone({ clockTime: '2027-01-03T12:00:00Z', timezoneId: 'UTC' });
+    const { page } = phone;
+    const readVerseCount = () =>
+      page.evaluate(() =>
+        window.readerDatabase.getFirstAsync(
+          "SELECT verses_read FROM read_day WHERE date = '2027-01-04'",
+          []
+        )
+      );
+    await page.clock.pauseAt('2027-01-03T13:00:00Z');
+    await page.clock.setSystemTime('2027-01-04T12:00:00Z');
+    for (const durationMs of [1900, 1900, 2100]) {
+      await phone.swipe();
+      await page.clock.runFor(durationMs);
+    }
+    await expect.poll(readVerseCount).toEqual({ verses_read: 1 });
+  });
+
   test('time away from the feed is not reading', async ({ openPhone }) => {
     const phone = await openPhone({ clockTime: '2027-01-03T12:00:00Z', timezoneId: 'UTC' });
     await phone.openTab('Today');

@@ -37,6 +37,7 @@ test('a post arrives live, vanishes after three reports, and is restored from th
     /Hidden for review.*A disputed reflection.*Genesis 1:1.*3 reports.*False teaching.*Please check this/s
   );
   await moderator.tapButton('Dismiss reports');
+  await moderator.tapButton('Confirm');
   await expect(moderator.getText('Nothing to review')).toBeVisible();
   for (const reader of readers) await expect(getPost(reader, body)).toBeVisible();
   await expect(getPost(author, body)).not.toContainText('Under review');
@@ -54,6 +55,7 @@ test('a moderator bans an author and lifts the ban', async ({ openPhone, backend
 
   const moderator = await openQueue(openPhone, backend);
   await moderator.tapButton('Hide and ban');
+  await moderator.tapButton('Confirm');
   await expect.poll(isBanned).toBe(true);
   await moderator.selectOption('Bans');
   await moderator.tapButton('Unban: Author');
@@ -82,4 +84,14 @@ test("unblocking brings a person's posts back", async ({ openPhone, backend }) =
   await phone.openTab('Read');
   await phone.tapButton('Voices, 1');
   await expect(getPost(phone, 'Visible again')).toBeVisible();
+});
+
+test("a report's note is kept when its sheet is dismissed", async ({ openPhone, backend }) => {
+  await createVoice(await backend.signInMember(), 'Reported later');
+  const phone = await openVoices(await openPhone({ member: await backend.signInMember() }));
+  await choosePostAction(phone, 'Reported later', 'Report');
+  await phone.getField('Note (optional)').fill('Half a note');
+  await phone.getButton('Dismiss this sheet').click({ position: { x: 20, y: 20 } });
+  await choosePostAction(phone, 'Reported later', 'Report');
+  await expect(phone.getField('Note (optional)')).toHaveValue('Half a note');
 });

@@ -160,9 +160,10 @@ test('a position that arrives while the reader swipes is offered in a banner', a
   await phone.swipe(2);
   await heldRoutes[0].fallback();
 
-  await expect(phone.getButton('Your other phone is at Psalm 23:4')).toBeVisible();
+  await expect(phone.getButton('From your other phone · Psalm 23:4')).toBeVisible();
   await phone.expectReference('Genesis 1:3');
-  await phone.tapButton('Your other phone is at Psalm 23:4');
+  await phone.restartApp();
+  await phone.tapButton('From your other phone · Psalm 23:4');
   await phone.expectReference('Psalm 23:4');
 });
 

@@ -1,4 +1,4 @@
-import { createPrayer, getPost, PRAYER_FIELD } from './support/community';
+import { choosePostAction, createPrayer, getPost, PRAYER_FIELD } from './support/community';
 import { expect, test } from './support/fixtures';
 
 async function openWall(openPhone, member?) {
@@ -39,4 +39,13 @@ test('others see a request marked answered', async ({ openPhone, backend }) => {
   const phone = await openWall(openPhone, await backend.signInMember());
   await (await openWall(openPhone, poster)).tapButton('Mark answered');
   await expect(getPost(phone, 'For rain')).toContainText('Answered');
+});
+
+test('the poster deletes a request', async ({ openPhone, backend }) => {
+  const poster = await backend.signInMember();
+  await createPrayer(poster, 'For rain');
+  const phone = await openWall(openPhone, poster);
+  await choosePostAction(phone, 'For rain', 'Delete post');
+  await phone.tapButton('Delete');
+  await expect.poll(async () => (await poster.get('/prayers')).body.items).toEqual([]);
 });

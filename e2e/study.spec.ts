@@ -121,6 +121,7 @@ test('a reported entry reaches the queue, and leaves the cache once a moderator 
     /Commentary.*Spurgeon.*A scanning error/s
   );
   await moderator.tapButton('Hide');
+  await moderator.tapButton('Confirm');
   await expect(moderator.getText('Nothing to review')).toBeVisible();
 
   await phone.restartApp();

@@ -52,11 +52,16 @@ test.describe('paywall', () => {
     await expect(phone.getText('free trial')).toBeHidden();
   });
 
-  test('a failed purchase says so', async ({ openPhone }) => {
-    const phone = await openPhone({ plan: null, path: '/?store=failed' });
-    await phone.tapButton('Subscribe');
-    await expect(phone.getText("The purchase didn't go through")).toBeVisible();
-  });
+  for (const [outcome, message] of [
+    ['failed', "The purchase didn't go through"],
+    ['pending', 'The store is waiting for approval'],
+  ]) {
+    test(`a ${outcome} purchase says so`, async ({ openPhone }) => {
+      const phone = await openPhone({ plan: null, path: `/?store=${outcome}` });
+      await phone.tapButton('Subscribe');
+      await expect(phone.getText(message)).toBeVisible();
+    });
+  }
 
   test('offline it asks to connect, and recovers by itself', async ({ openPhone }) => {
     const phone = await openPhone({ plan: null, isOffline: true });
@@ -77,6 +82,14 @@ test('a purchase made before sign-in reaches the server at sign-in', async ({
   await expect
     .poll(async () => (await member.get('/entitlement')).body)
     .toMatchObject({ isActive: true, plan: { status: 'trial' } });
+});
+
+test('Help says when the purchase belongs to another account', async ({ openPhone, backend }) => {
+  const phone = await openPhone({ member: await backend.signInMember({ hasPlan: false }) });
+  await phone.signOut();
+  await phone.signIn('second@example.org');
+  await phone.openSetting('Help and billing');
+  await expect(phone.getText('This purchase belongs to another Wicklight account')).toBeVisible();
 });
 
 test('a renewal reaches the server', async ({ openPhone, backend }) => {

@@ -150,6 +150,31 @@ test('what was missed during a drop is fetched after the socket reconnects', asy
   await expect(getPost(phone, 'Posted during the drop')).toBeVisible();
 });
 
+test('Refresh works while the socket is down', async ({ openPhone, backend }) => {
+  const phone = await openPhone({ member: await backend.signInMember() });
+  await phone.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await openVoices(phone);
+  await expect(phone.getText('No voices yet')).toBeVisible();
+  await createVoice(await backend.signInMember(), 'Fetched by hand');
+  await phone.tapButton('Refresh');
+  await expect(getPost(phone, 'Fetched by hand')).toBeVisible();
+});
+
+test('what is being read stays listed when a full page arrives during a drop', async ({
+  openAsMember,
+  backend,
+}) => {
+  const author = await backend.signInMember();
+  await createVoice(author, 'Being read');
+  const phone = await openAsMember();
+  await expect(getPost(phone, 'Being read')).toBeVisible();
+  await phone.setOffline(true);
+  for (let number = 1; number <= 25; number += 1) await createVoice(author, `Arrival ${number}`);
+  await phone.setOffline(false);
+  await expect(phone.getButton('New voices (25)')).toBeVisible();
+  await expect(getPost(phone)).toHaveText([/Being read/]);
+});
+
 test('offline, Voices say that they need a connection', async ({ openPhone, backend }) => {
   const phone = await openVoices(
     await openPhone({ member: await backend.signInMember(), isOffline: true })

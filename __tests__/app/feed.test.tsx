@@ -29,13 +29,17 @@ function RecordingPager({ ref, ...props }) {
   return <PhonePager {...props} />;
 }
 
+const getInitialUrl = jest.fn();
+let App;
+
 async function renderFeed(initialUrl = null) {
-  const App = createApp(
+  getInitialUrl.mockResolvedValue(initialUrl);
+  App = createApp(
     createTestDevice({
       Pager: RecordingPager,
       focusScreenReader,
       billing: { current: async () => ({ purchase: { plan: ACTIVE_PLAN }, isConfirmed: true }) },
-      links: { getInitialUrl: async () => initialUrl, subscribe() {} },
+      links: { getInitialUrl, subscribe() {} },
       crashReporter: { reportError: console.error },
     })
   );
@@ -73,6 +77,7 @@ it('shows the verse in the initial slot of a vertical native pager', async () =>
 
 it('stays on the verse after a drag that does not pass halfway', async () => {
   await renderFeed();
+  await sendPagerEvent('pageScrollStateChanged', { pageScrollState: 'dragging' });
   await sendPagerEvent('pageScroll', { position: 0, offset: 0.4 });
   expect(screen.getByTestId('verse-reference')).toHaveTextContent('Genesis 1:1');
 });
@@ -104,4 +109,19 @@ it('moves the screen reader to the new page', async () => {
   await renderFeed();
   await swipeToSlot(1);
   expect(focusScreenReader).toHaveBeenCalledTimes(1);
+});
+
+it('ignores the scroll events that iOS sends after the target of a page turn', async () => {
+  await renderFeed();
+  await sendPagerEvent('pageSelected', { position: 1 });
+  await sendPagerEvent('pageScroll', { position: 0, offset: 0.1 });
+  expect(screen.getByTestId('verse-reference')).toHaveTextContent('Genesis 1:2');
+});
+
+it('opens the link of an activity that Android recreates in the same process', async () => {
+  await renderFeed();
+  screen.unmount();
+  getInitialUrl.mockResolvedValue('wicklight://verse/43.11.35?origin=widget');
+  render(<App />);
+  expect(await screen.findByText('John 11:35')).toBeOnTheScreen();
 });

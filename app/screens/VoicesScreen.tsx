@@ -16,7 +16,7 @@ import { SPACING } from '@/theme/tokens';
 function Voices({ verse }: { verse: Verse }) {
   const { queryClient } = useAccountScope();
   const feed = usePostFeed(createVoiceSource(verse));
-  // On leaving, the feed's count catches up with what was posted or removed here.
+  // Posts added or removed here change the feed's count.
   useEffect(() => () => invalidateCounts(queryClient), [queryClient]);
   return (
     <PostBoard

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
@@ -25,6 +26,13 @@ export function DisplayNameForm({
   const [account] = useDeviceState('account');
   const [displayName, setDisplayName] = useState(account?.displayName ?? '');
   const update = useUpdateAccount();
+
+  function saveName(): void {
+    // The keyboard would cover the confirming toast.
+    Keyboard.dismiss();
+    update.mutate({ displayName, acceptedGuidelines }, { onSuccess: onSaved });
+  }
+
   return (
     <>
       <TextField
@@ -40,7 +48,7 @@ export function DisplayNameForm({
         label={submitLabel}
         isBusy={update.isPending}
         isDisabled={findTextProblem(displayName, TEXT_LIMITS.name) !== undefined}
-        onPress={() => update.mutate({ displayName, acceptedGuidelines }, { onSuccess: onSaved })}
+        onPress={saveName}
       />
     </>
   );

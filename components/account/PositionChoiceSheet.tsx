@@ -10,29 +10,29 @@ import { formatLocationLabel, type VerseLocation } from '@/lib/bible/verse';
 
 function Choice({ remoteLocation }: { remoteLocation: VerseLocation }) {
   const { t } = useTranslation();
-  const { resolveConflict } = useRuntime().positionSync;
+  const { choosePosition } = useRuntime().positionSync;
   const localLabel = useReading((state) => formatLocationLabel(state.position));
   return (
-    <Sheet title={t('sync.choiceTitle')} onClose={() => resolveConflict('remote')}>
+    <Sheet title={t('sync.choiceTitle')} onClose={() => choosePosition('remote')}>
       <Text color="muted">{t('sync.choiceMessage')}</Text>
       <Button
         label={t('sync.continueAt', { reference: formatLocationLabel(remoteLocation) })}
-        onPress={() => resolveConflict('remote')}
+        onPress={() => choosePosition('remote')}
       />
       <Button
         variant="outlined"
         label={t('sync.stayAt', { reference: localLabel })}
-        onPress={() => resolveConflict('local')}
+        onPress={() => choosePosition('local')}
       />
     </Sheet>
   );
 }
 
-/** Asks once, at the first sign-in, which position to keep. Dismissing it takes the account's. */
+/** Asks once, after a sign-in, which position to keep. Dismissing it takes the account's. */
 export function PositionChoiceSheet() {
   const conflict = useStore(useRuntime().positionSync.store, (state) => state.conflict);
   // A reader who signed in to post or report finishes that first.
   const isFocused = useIsFocused();
-  if (!isFocused || conflict?.cause !== 'first_sign_in') return null;
+  if (!isFocused || !conflict) return null;
   return <Choice remoteLocation={conflict.location} />;
 }

@@ -1,10 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { BarButton } from '@/components/ui/BarButton';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { defineStyles } from '@/contexts/ThemeContext';
 import { CONTENT_COLUMN } from '@/theme/tokens';
+
+// iOS has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { name: 'Read', icon: 'book' },
@@ -25,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <BarButton
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               label={t(`tabs.${name}`)}
               color={isSelected ? 'accent' : 'muted'}

@@ -35,7 +35,7 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     setIsRefreshing(true);
     await (onRefresh ?? query.refetch)();
     setIsRefreshing(false);
@@ -60,7 +60,7 @@ export function PagedList<Item>({
       ListFooterComponent={renderFooter()}
       onEndReached={query.isFetchNextPageError ? undefined : query.loadMore}
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshList}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
     />

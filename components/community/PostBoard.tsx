@@ -74,7 +74,7 @@ export function PostBoard<Item extends Voice | Prayer>({
           offlineTitle={t(`posts.${type}.offline`)}
           getKey={(post) => post.id}
           renderItem={renderPost}
-          onRefresh={() => feed.refresh().then(showNewest)}
+          onRefresh={() => feed.refreshPosts().then(showNewest)}
         />
         {bufferedCount > 0 && (
           <View style={styles.arrivals}>
@@ -85,7 +85,7 @@ export function PostBoard<Item extends Voice | Prayer>({
         )}
       </Column>
       {feed.posts && !feed.isLive && (
-        <ConnectionNotice message={t(`posts.${type}.offline`)} onRefresh={feed.refresh} />
+        <ConnectionNotice message={t(`posts.${type}.offline`)} onRefresh={feed.refreshPosts} />
       )}
       <Composer type={type} composer={composer} onSubmitted={showNewest} />
       {menuPost && <PostMenu feed={feed} post={menuPost} onClose={() => setMenuPost(undefined)} />}

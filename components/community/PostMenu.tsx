@@ -39,7 +39,7 @@ export function PostMenu<Item extends Voice | Prayer>({
     feed.overlay.removePost(post.id);
     // A block changes every list and count of the account.
     void queryClient.invalidateQueries();
-    await feed.refresh();
+    await feed.refreshPosts();
     showToast(t('blocks.blocked', { name }));
   }
 

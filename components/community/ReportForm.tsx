@@ -8,6 +8,7 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { useCloseSheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useAccountScope } from '@/hooks/account/use-account-scope';
+import { useDraft } from '@/hooks/community/use-draft';
 import { REPORT_REASONS, type ReportReason, type ReportTargetType } from '@/lib/community/posts';
 import { findTextProblem, TEXT_LIMITS } from '@/lib/text/user-text';
 import { createReport } from '@/services/api/generated';
@@ -25,11 +26,13 @@ export function ReportForm({
   const { client } = useAccountScope();
   const closeSheet = useCloseSheet();
   const [selectedReason, setSelectedReason] = useState<ReportReason>();
-  const [note, setNote] = useState('');
+  const { draft, editDraft, deleteDraft } = useDraft(`report/${targetId}`);
+  const note = draft.body;
   const report = useMutation({
     mutationFn: (reason: ReportReason) =>
       createReport({ client, body: { targetType, targetId, reason, note } }),
     onSuccess() {
+      deleteDraft(draft.id);
       closeSheet();
       showToast(t('report.sent'));
     },
@@ -53,7 +56,7 @@ export function ReportForm({
         multiline
         label={t('report.note')}
         value={note}
-        onChangeText={setNote}
+        onChangeText={(body) => editDraft({ body })}
         characterLimit={TEXT_LIMITS.reportNote}
       />
       <ErrorNotice error={report.error} />

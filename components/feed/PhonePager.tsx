@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { type Ref, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import type { PagerProps } from '@/services/feed/pager';
@@ -13,6 +13,7 @@ export function PhonePager({
   onMoveStart,
   onIdle,
 }: PagerProps) {
+  const isSwiping = useRef(false);
   const slots = Array.from({ length: slotCount }, (_, slot) => slot);
   return (
     <PagerView
@@ -21,13 +22,16 @@ export function PhonePager({
       style={styles.pager}
       orientation="vertical"
       initialPage={initialSlot}
-      onPageScroll={({ nativeEvent }) =>
-        onSlotChange(Math.round(nativeEvent.position + nativeEvent.offset))
-      }
+      onPageScroll={({ nativeEvent }) => {
+        // During setPage, iOS reports the target first and then scrolls from the old page.
+        if (isSwiping.current) onSlotChange(Math.round(nativeEvent.position + nativeEvent.offset));
+      }}
       onPageSelected={({ nativeEvent }) => onSlotChange(nativeEvent.position)}
-      onPageScrollStateChanged={({ nativeEvent }) =>
-        nativeEvent.pageScrollState === 'idle' ? onIdle() : onMoveStart()
-      }
+      onPageScrollStateChanged={({ nativeEvent }) => {
+        isSwiping.current = nativeEvent.pageScrollState !== 'idle';
+        if (isSwiping.current) onMoveStart();
+        else onIdle();
+      }}
     >
       {slots.map((slot) => (
         <View key={slot}>{renderSlot(slot)}</View>

@@ -45,9 +45,9 @@ function Banner({ icon, label, onPress, onDismiss }: BannerProps) {
 /** Offers the way back from a jump, or else a newer position from another device. */
 export function PositionBanner() {
   const { t } = useTranslation();
-  const { reading, positionSync } = useRuntime();
+  const { reading, positionSync, deviceStore } = useRuntime();
   const returnPosition = useReading((state) => (state.jumpOrigin ? state.position : undefined));
-  const conflict = useStore(positionSync.store, (state) => state.conflict);
+  const offer = useStore(deviceStore, (state) => state.positionSync?.offer);
 
   if (returnPosition) {
     return (
@@ -59,13 +59,13 @@ export function PositionBanner() {
       />
     );
   }
-  if (conflict?.cause !== 'while_reading') return null;
+  if (!offer) return null;
   return (
     <Banner
       icon="phone-portrait-outline"
-      label={t('sync.offer', { reference: formatLocationLabel(conflict.location) })}
-      onPress={() => positionSync.resolveConflict('remote')}
-      onDismiss={() => positionSync.resolveConflict('local')}
+      label={t('sync.offer', { reference: formatLocationLabel(offer) })}
+      onPress={() => positionSync.choosePosition('remote')}
+      onDismiss={() => positionSync.choosePosition('local')}
     />
   );
 }

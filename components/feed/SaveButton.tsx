@@ -4,6 +4,7 @@ import { BarButton } from '@/components/ui/BarButton';
 import { Icon } from '@/components/ui/Icon';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useReading } from '@/hooks/bible/use-reading';
+import { pickLocation } from '@/lib/bible/verse';
 import { playTapHaptic } from '@/services/device/haptics';
 
 export function SaveButton() {
@@ -16,12 +17,7 @@ export function SaveButton() {
     const { verse } = reading.store.getState();
     playTapHaptic();
     if (isSaved) verse.refs.forEach(savedVerses.removeVerse);
-    else
-      savedVerses.addVerse({
-        ref: verse.ref,
-        translationId: verse.translationId,
-        createdAt: Date.now(),
-      });
+    else savedVerses.addVerse({ ...pickLocation(verse), ref: verse.ref, createdAt: Date.now() });
   }
 
   return (

@@ -26,7 +26,6 @@ export function VersePage({ verse, isCurrent }: { verse: Verse; isCurrent: boole
 
   return (
     <ScrollView
-      aria-hidden={!isCurrent}
       tabIndex={isCurrent ? 0 : -1}
       // Together these hand the drag to the pager once the text has scrolled to its end.
       nestedScrollEnabled
@@ -37,6 +36,7 @@ export function VersePage({ verse, isCurrent }: { verse: Verse; isCurrent: boole
     >
       <View
         ref={verseRef}
+        aria-hidden={!isCurrent}
         {...spokenProps}
         accessibilityActions={[
           { name: 'next', label: t('feed.nextVerse') },

@@ -1,11 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QuotedVerse } from '@/components/scripture/QuotedVerse';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
+import { Confirmation } from '@/components/ui/Confirmation';
 import { Row } from '@/components/ui/Layout';
-import { ErrorNotice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAccountScope } from '@/hooks/account/use-account-scope';
 import { useVerse } from '@/hooks/bible/use-verse';
@@ -18,6 +19,7 @@ import {
 import { formatAge } from '@/services/language/format';
 
 type QueueItem = ListModerationQueueResponse['items'][number];
+type ModerationAction = ModerateData['body']['action'];
 
 function ReportedVerse({ verseRef }: { verseRef: string }) {
   const { data: verse } = useVerse(verseRef);
@@ -28,11 +30,12 @@ export function ReportedPostCard({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
   const { client, queryClient } = useAccountScope();
   const { targetType, targetId } = item;
-  const decision = useMutation({
-    mutationFn: (action: ModerateData['body']['action']) =>
-      moderate({ client, body: { targetType, targetId, action } }),
-    onSettled: () => queryClient.invalidateQueries(),
-  });
+  const [chosenAction, setChosenAction] = useState<ModerationAction>();
+
+  async function applyAction(action: ModerationAction): Promise<void> {
+    await moderate({ client, body: { targetType, targetId, action } });
+    void queryClient.invalidateQueries();
+  }
 
   return (
     <Card testID="reported-post">
@@ -60,18 +63,28 @@ export function ReportedPostCard({ item }: { item: QueueItem }) {
           )
           .join('\n')}
       </Text>
-      <ErrorNotice error={decision.error} />
       <Row wrap gap="sm">
         {MODERATION_ACTIONS.filter((action) => action !== 'ban' || item.canBan).map((action) => (
           <Button
             key={action}
             variant="outlined"
             label={t(`moderation.actions.${action}`)}
-            isDisabled={decision.isPending}
-            onPress={() => decision.mutate(action)}
+            onPress={() => setChosenAction(action)}
           />
         ))}
       </Row>
+      {chosenAction && (
+        <Sheet
+          title={t(`moderation.actions.${chosenAction}`)}
+          onClose={() => setChosenAction(undefined)}
+        >
+          <Confirmation
+            message={t(`moderation.effects.${chosenAction}`)}
+            confirmLabel={t('common.confirm')}
+            onConfirm={() => applyAction(chosenAction)}
+          />
+        </Sheet>
+      )}
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export function SavedRow({ saved }: { saved: SavedVerse }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { reading, savedVerses } = useRuntime();
-  const { data: verse } = useVerse(saved.ref, saved.translationId);
+  const { data: verse } = useVerse(saved.ref, saved);
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function removeVerse(): void {

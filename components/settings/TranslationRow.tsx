@@ -7,7 +7,7 @@ import { TranslationSheet } from './TranslationSheet';
 
 export function TranslationRow() {
   const { t } = useTranslation();
-  const name = useReading((state) => TRANSLATIONS[state.bible.translationId].name);
+  const name = useReading((state) => TRANSLATIONS[state.position.translationId].name);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>

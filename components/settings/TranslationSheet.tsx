@@ -14,51 +14,55 @@ interface TranslationSheetProps {
   onClose(): void;
 }
 
-function TranslationList({ isReading }: Pick<TranslationSheetProps, 'isReading'>) {
+function TranslationOption({
+  translationId,
+  isReading,
+}: {
+  translationId: TranslationId;
+  isReading: boolean;
+}) {
   const { t } = useTranslation();
-  const { library, reading } = useRuntime();
+  const { reading } = useRuntime();
   const closeSheet = useCloseSheet();
-  const currentId = useReading((state) => state.bible.translationId);
+  // The two differ during a jump to a verse that the reader's own translation lacks.
+  const isSelected = useReading(
+    (state) => (isReading ? state.verse : state.position).translationId === translationId
+  );
+  const { code, name, language, bookCount, hasRedLetter } = TRANSLATIONS[translationId];
+  const features = [
+    code,
+    t(`translations.languages.${language}`),
+    bookCount === 73 && t('translations.catholic'),
+    hasRedLetter && t('translations.redLetter'),
+  ];
 
-  async function switchTranslation(translationId: TranslationId): Promise<void> {
-    if (translationId === currentId) return;
+  async function switchTranslation(): Promise<void> {
+    if (isSelected) return;
     const { verse, isExact } = await reading.switchTranslation(translationId, { isReading });
-    const { code } = TRANSLATIONS[translationId];
-    if (!isExact)
-      showToast(t('translations.verseMissing', { code, reference: formatLocationLabel(verse) }));
-  }
-
-  function describeTranslation(translationId: TranslationId): string {
-    const { code, language, bookCount, hasRedLetter } = TRANSLATIONS[translationId];
-    const features = [
-      code,
-      t(`translations.languages.${language}`),
-      bookCount === 73 && t('translations.catholic'),
-      hasRedLetter && t('translations.redLetter'),
-    ];
-    return features.filter(Boolean).join(' · ');
+    const reference = formatLocationLabel(verse);
+    if (!isExact) showToast(t('translations.verseMissing', { code, reference }));
   }
 
   return (
-    <Column role="radiogroup" gap="sm">
-      {library.translationIds.map((id) => (
-        <RadioRow
-          key={id}
-          label={TRANSLATIONS[id].name}
-          detail={describeTranslation(id)}
-          isSelected={id === currentId}
-          onPress={() => switchTranslation(id).catch(showErrorToast).then(closeSheet)}
-        />
-      ))}
-    </Column>
+    <RadioRow
+      label={name}
+      detail={features.filter(Boolean).join(' · ')}
+      isSelected={isSelected}
+      onPress={() => switchTranslation().catch(showErrorToast).then(closeSheet)}
+    />
   );
 }
 
 export function TranslationSheet({ isReading, onClose }: TranslationSheetProps) {
   const { t } = useTranslation();
+  const { translationIds } = useRuntime().library;
   return (
     <Sheet title={t('translations.title')} onClose={onClose}>
-      <TranslationList isReading={isReading} />
+      <Column role="radiogroup" gap="sm">
+        {translationIds.map((id) => (
+          <TranslationOption key={id} translationId={id} isReading={isReading} />
+        ))}
+      </Column>
     </Sheet>
   );
 }

@@ -2,22 +2,16 @@ import { defineStyles } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { formatError } from '@/services/language/format';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
 /** An inline message, which screen readers announce. */
-export function Notice({
-  message,
-  icon = 'alert-circle-outline',
-}: {
-  message: string;
-  icon?: IconName;
-}) {
+export function Notice({ message }: { message: string }) {
   useAnnouncement(message);
   return (
     <Row role="alert" gap="sm" style={useStyles().notice}>
-      <Icon name={icon} color="accent" size={SIZES.smallIcon} />
+      <Icon name="alert-circle-outline" color="accent" size={SIZES.smallIcon} />
       <Text variant="caption">{message}</Text>
     </Row>
   );

@@ -29,6 +29,7 @@ export function ScreenFrame({ hasTabBar, isFullWidth, children }: ScreenFramePro
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.paddingBottom}
       style={[styles.frame, { backgroundColor: useColors().page }]}
     >
       <View style={[styles.frame, !isFullWidth && styles.column, insets]}>{children}</View>
@@ -42,15 +43,14 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function TabScreen({ title, headerAction, children }: ScreenProps) {
+export function TabScreen({ title, children }: Omit<ScreenProps, 'headerAction'>) {
   return (
     <ScreenFrame hasTabBar>
-      <Row spread wrap style={styles.tabHeader}>
+      <View style={styles.tabHeader}>
         <Text variant="display" role="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {title}
         </Text>
-        {headerAction}
-      </Row>
+      </View>
       {children}
     </ScreenFrame>
   );

@@ -1,19 +1,13 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
-  useBottomSheet,
-} from '@gorhom/bottom-sheet';
-import { type ReactNode, useRef } from 'react';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { defineStyles } from '@/contexts/ThemeContext';
-import { CONTENT_COLUMN, DURATIONS_MS, RADII, SPACING } from '@/theme/tokens';
+import { CONTENT_COLUMN, DURATIONS_MS, SPACING } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -24,44 +18,32 @@ interface SheetProps {
 }
 
 const ANIMATION = { duration: DURATIONS_MS.normal };
+const CloseSheetContext = createContext(() => {});
 
 /** Returns a function that slides the enclosing sheet away. */
 export function useCloseSheet(): () => void {
-  const { forceClose } = useBottomSheet();
-  return () => forceClose();
-}
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      accessibilityLabel={t('common.dismiss')}
-      accessibilityHint=""
-      style={[props.style, useStyles().backdrop]}
-    />
-  );
-}
-
-// The library's own background and handle announce themselves as sliders, in English.
-function Background({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function Handle() {
-  return <View style={useStyles().handle} />;
+  return use(CloseSheetContext);
 }
 
 /** A bottom sheet that opens when mounted. `Modal` gives it Android's back button and focus. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const closeSheet = () => sheetRef.current?.forceClose();
+  const closeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(closeTimer.current), []);
+
+  /** The library skips its `onClose` if a resize interrupts it, which would leave the modal up. */
+  function scheduleClose(): void {
+    if (closeTimer.current === undefined)
+      closeTimer.current = setTimeout(onClose, ANIMATION.duration);
+  }
+
+  function closeSheet(): void {
+    if (!sheetRef.current) return;
+    sheetRef.current.forceClose();
+    scheduleClose();
+  }
 
   return (
     <Modal
@@ -71,7 +53,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       aria-label={title}
       onRequestClose={closeSheet}
     >
-      <GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={closeSheet}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -81,10 +63,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           keyboardBlurBehavior="restore"
           topInset={insets.top + SPACING.xxl}
           animationConfigs={ANIMATION}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={onClose}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onAnimate={(_fromIndex, toIndex) => toIndex === -1 && scheduleClose()}
+          onClose={scheduleClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
@@ -100,7 +83,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                   style={styles.closeButton}
                 />
               </Row>
-              {children}
+              <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
@@ -109,21 +92,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   );
 }
 
-const useStyles = defineStyles((colors) => ({
-  backdrop: { backgroundColor: colors.backdrop },
-  background: {
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-    backgroundColor: colors.surface,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.line,
-  },
+const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN, gap: SPACING.md, paddingHorizontal: SPACING.xl },
   closeButton: { marginRight: -SPACING.sm },
-}));
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { defineStyles, useColors } from '@/contexts/ThemeContext';
 import { countCharacters } from '@/lib/text/user-text';
@@ -26,6 +26,7 @@ export function Input({ label, isInSheet, style, ...props }: InputProps) {
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
+      selectionColor={Platform.select({ ios: colors.accent })}
       {...props}
       style={[styles.input, style]}
     />

@@ -1,31 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useStore } from 'zustand';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAccountScope } from '@/hooks/account/use-account-scope';
 import type { Prayer, Voice } from '@/lib/community/posts';
 import { findTextProblem, normalizeUserText, TEXT_LIMITS } from '@/lib/text/user-text';
 import { hasErrorCode } from '@/services/api/request-error';
 import type { Draft } from '@/services/storage/schema';
+import { useDraft } from './use-draft';
 import type { PostFeed } from './use-post-feed';
-
-const EMPTY_DRAFT: Draft = { id: '', body: '', nameShown: '' };
 
 export type ComposerState = Omit<ReturnType<typeof useComposer>, 'pendingPost'>;
 
 /** The stored draft of a feed, and its delivery. The draft stays until the server confirms it. */
 export function useComposer<Item extends Voice | Prayer>({ source, overlay }: PostFeed<Item>) {
   const { deviceStore, runSync } = useRuntime();
-  const { client, accountStore } = useAccountScope();
-  const draft = useStore(accountStore, (state) => state.drafts[source.draftKey] ?? EMPTY_DRAFT);
-
-  /** An edit makes a new id, because the server answers a known id with the text it already has. */
-  function editDraft(changes: Partial<Draft>): void {
-    const editedDraft = { ...draft, ...changes, id: randomUUID() };
-    accountStore.setState(({ drafts }) => ({
-      drafts: { ...drafts, [source.draftKey]: editedDraft },
-    }));
-  }
+  const { client } = useAccountScope();
+  const { draft, editDraft, deleteDraft } = useDraft(source.draftKey);
 
   async function sendPost({ id, body, nameShown }: Item): Promise<Item> {
     const createPost = () => source.createPost(client, { id, body, nameShown });
@@ -41,8 +30,7 @@ export function useComposer<Item extends Voice | Prayer>({ source, overlay }: Po
     mutationFn: sendPost,
     onSuccess(post) {
       overlay.addPost(post);
-      const { [source.draftKey]: sentDraft, ...drafts } = accountStore.getState().drafts;
-      if (sentDraft?.id === post.id) accountStore.setState({ drafts });
+      deleteDraft(post.id);
     },
     onError(error) {
       // The id belongs to a post that was delivered and then deleted.

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { Page } from '@/services/community/post-sources';
+import type { Page } from '@/services/api/page';
 
 /** A cursor-paged list from the server. It is fetched anew each time its screen opens. */
 export function usePagedQuery<Item>(
@@ -21,6 +21,9 @@ export function usePagedQuery<Item>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     gcTime: 0,
+    // A list that has loaded is refreshed by its screen, so that nothing moves unasked.
+    refetchOnReconnect: ({ state }) => !state.data,
+    refetchOnWindowFocus: ({ state }) => !state.data,
   });
   return {
     items: data?.pages.flatMap((page) => page.items),
@@ -29,8 +32,12 @@ export function usePagedQuery<Item>(
     isFetchingNextPage,
     isFetchNextPageError,
     refetch,
-    loadMore(): void {
-      if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
+    fetchNextPage,
+    async loadMore(): Promise<void> {
+      if (!hasNextPage || isFetchingNextPage) return;
+      // Cancelling a refetch in flight would leave the earlier pages stale.
+      if (isFetching) await refetch({ cancelRefetch: false });
+      await fetchNextPage({ cancelRefetch: false });
     },
   };
 }

@@ -9,6 +9,8 @@ import { openPostSocket } from '@/services/community/post-socket';
 import type { PostSource } from '@/services/community/post-sources';
 import { usePagedQuery } from './use-paged-query';
 
+const MAX_EXTRA_PAGES = 5;
+
 export type PostFeed<Item extends Voice | Prayer> = ReturnType<typeof usePostFeed<Item>>;
 
 /** The posts of `source`, kept live while the calling screen is visible. */
@@ -20,20 +22,35 @@ export function usePostFeed<Item extends Voice | Prayer>(source: PostSource<Item
   const [overlay] = useState(() => createPostOverlay<Item>());
   const edits = useStore(overlay.store, (state) => state.edits);
   const [isDisconnected, setIsDisconnected] = useState(false);
+  const [itemsBeforeRefresh, setItemsBeforeRefresh] = useState<Item[]>();
   const { topics } = source;
   const query = usePagedQuery(['posts', ...topics], (cursor) => source.listPosts(client, cursor));
 
-  async function refresh(): Promise<void> {
+  /** New posts push the loaded ones onto later pages, so those are fetched too. */
+  async function refetchLoadedRange(): Promise<boolean> {
+    const oldestTime = query.items?.at(-1)?.createdAt;
+    let result = await query.refetch();
+    for (let pageCount = 0; pageCount < MAX_EXTRA_PAGES && result.isSuccess; pageCount += 1) {
+      const lastPage = result.data.pages.at(-1);
+      const lastTime = lastPage?.nextCursor && lastPage.items.at(-1)?.createdAt;
+      if (!oldestTime || !lastTime || lastTime <= oldestTime) break;
+      result = await query.fetchNextPage({ cancelRefetch: false });
+    }
+    return result.isSuccess;
+  }
+
+  async function refreshPosts(): Promise<void> {
     // A first fetch still in flight may have started too early to hold what was missed.
     if (!query.items && query.isFetching) await query.refetch();
     const supersededEdits = overlay.store.getState().edits;
-    const { isSuccess } = await query.refetch();
-    if (isSuccess) overlay.discardEdits(supersededEdits);
+    setItemsBeforeRefresh(query.items);
+    if (await refetchLoadedRange()) overlay.discardEdits(supersededEdits);
+    setItemsBeforeRefresh(undefined);
   }
 
   const handleSubscribed = useEffectEvent(() => {
     setIsDisconnected(false);
-    void refresh();
+    void refreshPosts();
   });
 
   useEffect(() => {
@@ -57,8 +74,8 @@ export function usePostFeed<Item extends Voice | Prayer>(source: PostSource<Item
     source,
     query,
     overlay,
-    refresh,
-    posts: query.items && applyPostEdits(query.items, edits),
+    refreshPosts,
+    posts: query.items && applyPostEdits(itemsBeforeRefresh ?? query.items, edits),
     isLive: isOnline && !isDisconnected && !query.error,
   };
 }

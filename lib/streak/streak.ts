@@ -27,8 +27,14 @@ function getGraceMonth(monday: LocalDate): string {
 
 function countReadDaysByMonday(readDays: Iterable<LocalDate>): Map<LocalDate, number> {
   const counts = new Map<LocalDate, number>();
-  for (const date of readDays) {
-    const monday = getMonday(date);
+  let monday = '';
+  let sunday = '';
+  // Sorted, so that the date arithmetic runs once for each week instead of each day.
+  for (const date of [...readDays].sort()) {
+    if (date > sunday) {
+      monday = getMonday(date);
+      sunday = addLocalDays(monday, 6);
+    }
     counts.set(monday, (counts.get(monday) ?? 0) + 1);
   }
   return counts;
@@ -39,7 +45,7 @@ export function computeStreak(history: ReadingHistory, today: LocalDate): Streak
   const readDays = new Set(history.readDays.filter((date) => date <= today));
   const readDayCounts = countReadDaysByMonday(readDays);
   const currentMonday = getMonday(today);
-  const [firstMonday = currentMonday] = [...readDayCounts.keys()].sort();
+  const [firstMonday = currentMonday] = readDayCounts.keys();
 
   const graceByMonth = new Map<string, number>();
   const getGraceLeft = (monday: LocalDate) =>

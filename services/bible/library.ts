@@ -63,14 +63,20 @@ export function createLibrary(opener: DatabaseOpener, defaultTranslationId: Tran
     return { ...(await convertVerse(nextVerse, translationId)), isExact: false };
   }
 
-  /** Looks in each of `preferredIds`, and then in the translations that have every verse. */
+  /** Looks in `preferredId`, then at `origin`, and then in the translations that have every verse. */
   async function findVerse(
     ref: Ref,
-    preferredIds: readonly TranslationId[]
+    preferredId: TranslationId,
+    origin?: VerseLocation
   ): Promise<Verse | undefined> {
     if (!isKnownRef(ref)) return undefined;
-    for (const translationId of new Set([...preferredIds, ...COMPLETE_TRANSLATION_IDS])) {
-      if (!translationIds.includes(translationId)) continue;
+    for (const translationId of new Set([
+      preferredId,
+      origin?.translationId,
+      ...COMPLETE_TRANSLATION_IDS,
+    ])) {
+      if (!translationId || !translationIds.includes(translationId)) continue;
+      if (translationId === origin?.translationId) return resolveLocation(origin);
       const verse = await (await getBible(translationId)).findByRef(ref);
       if (verse) return verse;
     }

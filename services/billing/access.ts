@@ -1,5 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { type KnownPlan, type Plan, type ProductId, selectEffectivePlan } from '@/lib/plans/plan';
+import {
+  hasAccess,
+  type KnownPlan,
+  type Plan,
+  type ProductId,
+  selectEffectivePlan,
+} from '@/lib/plans/plan';
 import type { DeviceStore } from '@/services/storage/stored-state';
 import type { Billing, Purchase, PurchaseResult } from './billing';
 
@@ -13,6 +19,11 @@ interface AccessState {
 }
 
 export type Access = ReturnType<typeof createAccess>;
+
+/** Stored as expired, a plan cannot regain the allowance for an unreachable store. */
+function expirePlan(plan: Plan | null): Plan | null {
+  return plan && { ...plan, status: 'expired' };
+}
 
 /** Combines the last known plans of the store and of the server into one access decision. */
 export function createAccess(billing: Billing | null, deviceStore: DeviceStore) {
@@ -36,12 +47,25 @@ export function createAccess(billing: Billing | null, deviceStore: DeviceStore) 
     if (state.serverPlan !== previous.serverPlan) store.setState(selectPlan());
   });
 
+  /** Whether the store has confirmed the end of `plan`, now or earlier. */
+  function hasEnded(plan: Plan | null, isPlanConfirmed: boolean): boolean {
+    if (isPlanConfirmed) return !hasAccess(plan, { now: Date.now(), isConfirmed: true });
+    const { storePlan } = deviceStore.getState();
+    return storePlan?.status === 'expired' && storePlan.expiresAt === plan?.expiresAt;
+  }
+
   function applyStoreResponse(purchase: Purchase | null, isResponseConfirmed: boolean): void {
     storeResponseCount += 1;
     isConfirmed.store = isResponseConfirmed;
-    if (purchase || isResponseConfirmed)
-      deviceStore.setState({ storePlan: purchase?.plan ?? null });
-    store.setState({ ...selectPlan(), purchase });
+    // An unconfirmed "no purchase" means only that the store could not be reached.
+    if (purchase || isResponseConfirmed) {
+      const plan = purchase?.plan ?? null;
+      deviceStore.setState({
+        storePlan: hasEnded(plan, isResponseConfirmed) ? expirePlan(plan) : plan,
+      });
+      store.setState({ purchase });
+    }
+    store.setState(selectPlan());
   }
 
   return {
@@ -49,20 +73,23 @@ export function createAccess(billing: Billing | null, deviceStore: DeviceStore) 
 
     async refreshStorePlan(): Promise<void> {
       const countAtStart = storeResponseCount;
-      const answer = await billing?.current().catch(() => undefined);
-      // A purchase that completed meanwhile is newer than this answer.
+      const response = await billing?.current().catch(() => undefined);
+      // A purchase that completed meanwhile is newer than this response.
       if (storeResponseCount === countAtStart)
-        applyStoreResponse(answer?.purchase ?? null, answer?.isConfirmed ?? false);
+        applyStoreResponse(response?.purchase ?? null, response?.isConfirmed ?? false);
     },
 
-    applyServerResponse(accountId: string, answer: { plan: Plan | null; isActive: boolean }): void {
-      const { plan, isActive } = answer;
+    applyServerResponse(
+      accountId: string,
+      response: { plan: Plan | null; isActive: boolean }
+    ): void {
+      const { plan, isActive } = response;
       const { storePlan } = deviceStore.getState();
       // A copy of this device's own purchase is not kept, or it would outlive the store's "expired".
       const isCopy =
         plan && storePlan && Date.parse(plan.expiresAt) === Date.parse(storePlan.expiresAt);
-      // The server has applied the rule already, including its own allowance for a silent store.
-      const decidedPlan: Plan | null = plan && (isActive ? plan : { ...plan, status: 'expired' });
+      // `isActive` is the result of the same rule, applied by the server.
+      const decidedPlan = isActive ? plan : expirePlan(plan);
       deviceStore.setState({
         serverPlan: decidedPlan && !isCopy ? { accountId, plan: decidedPlan } : null,
       });

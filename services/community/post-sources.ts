@@ -10,12 +10,8 @@ import {
   listPrayers,
   listVoices,
 } from '@/services/api/generated';
+import type { Page } from '@/services/api/page';
 import type { Draft } from '@/services/storage/schema';
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
 
 /** All that differs between a verse's Voices and the prayer wall. */
 export interface PostSource<Item extends Post> {

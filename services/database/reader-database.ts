@@ -16,6 +16,9 @@ const MIGRATION_1 = `
   CREATE TABLE saved_verse (
     ref TEXT PRIMARY KEY,
     translation_id TEXT NOT NULL,
+    book INTEGER NOT NULL,
+    chapter INTEGER NOT NULL,
+    verse INTEGER NOT NULL,
     created_at INTEGER NOT NULL
   ) WITHOUT ROWID;
   CREATE TABLE read_day (date TEXT PRIMARY KEY, verses_read INTEGER NOT NULL) WITHOUT ROWID;

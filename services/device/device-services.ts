@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps, View } from 'react-native';
+import type { ThemePreference } from '@/lib/settings/preferences';
 import type { Billing } from '@/services/billing/billing';
 import type { CrashReporter } from '@/services/crash/crash-reporter';
 import type { DatabaseOpener } from '@/services/database/sql-database';
@@ -26,5 +27,7 @@ export interface DeviceServices {
   widgets: WidgetPublisher;
   crashReporter: CrashReporter;
   focusScreenReader(view: View): void;
+  /** Applies the theme to system UI, such as the keyboard and the share sheet. */
+  setSystemTheme(preference: ThemePreference): void;
   shareText(text: string): Promise<unknown>;
 }

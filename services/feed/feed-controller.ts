@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Verse } from '@/lib/bible/verse';
 import { createWindow, moveWindow, type PagerWindow, settleWindow } from '@/lib/feed/pager-window';
+import type { DeviceStatusStore } from '@/services/device/device-status';
 import type { Reading } from '@/services/reading/reading';
 import { findNearbyVerse } from '@/services/reading/reading-state';
 
@@ -14,11 +15,11 @@ interface FeedState {
   command: { slot: number; isAnimated: boolean } | null;
 }
 
-/** How long a change of verse waits for an idle event that may never come. */
+/** How long to wait for an idle event that may never come. */
 const IDLE_TIMEOUT_MS = 1000;
 
-/** Keeps the pager and the reading state in step, whichever of them moves. */
-export function createFeedController(reading: Reading) {
+/** Synchronizes the pager and the reading state, in both directions. */
+export function createFeedController(reading: Reading, deviceStatus: DeviceStatusStore) {
   let isMoving = false;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let shownNavigationCount = 0;
@@ -64,12 +65,17 @@ export function createFeedController(reading: Reading) {
     );
   }
 
-  function followReading(): void {
+  function startIdleTimeout(): void {
     clearTimeout(idleTimer);
+    idleTimer = setTimeout(handleIdle, IDLE_TIMEOUT_MS);
+  }
+
+  function followReading(): void {
     const { window, pagerKey } = store.getState();
     if (targetIndex === window.pageIndex && !needsNewPager()) targetIndex = undefined;
-    if (targetIndex === undefined) return;
-    if (isMoving) idleTimer = setTimeout(handleIdle, IDLE_TIMEOUT_MS);
+    // In the background Android queues each new pager, and mounts them all on returning.
+    if (targetIndex === undefined || !deviceStatus.getState().isForeground) return;
+    if (isMoving) startIdleTimeout();
     else if (needsNewPager()) store.setState(createFeedState(pagerKey + 1));
     else turnPage(targetIndex - window.pageIndex);
   }
@@ -83,12 +89,15 @@ export function createFeedController(reading: Reading) {
       return;
     }
     setWindow(window, null);
+    // A page turn without a start event may have no idle event either.
+    if (!isMoving) startIdleTimeout();
     targetIndex = undefined;
     const lastVerseIndex = window.pageCount - 2;
     void reading.stepToIndex(Math.min(window.pageIndex, lastVerseIndex));
   }
 
   function handleIdle(): void {
+    clearTimeout(idleTimer);
     isMoving = false;
     followReading();
     const previousWindow = store.getState().window;
@@ -108,6 +117,11 @@ export function createFeedController(reading: Reading) {
     }
   });
 
+  deviceStatus.subscribe((status, previous) => {
+    // No swipe lasts through a stay in the background, even if its idle event was lost.
+    if (status.isForeground && !previous.isForeground) handleIdle();
+  });
+
   return {
     store,
     turnPage,
@@ -115,6 +129,7 @@ export function createFeedController(reading: Reading) {
     handleIdle,
     handleMoveStart(): void {
       isMoving = true;
+      if (targetIndex === undefined) clearTimeout(idleTimer);
     },
     isMoving: () => isMoving,
   };

@@ -8,18 +8,18 @@ import type { LinkSource } from './link-source';
 
 /**
  * Opens verse links as jumps. A link changes only the reading state, so one that arrives behind
- * the paywall is on screen when the feed opens.
+ * the paywall is on screen when the feed opens. Returns a function that opens the launch link.
  */
-export async function watchVerseLinks(
+export function watchVerseLinks(
   links: LinkSource,
   library: Library,
   reading: Reading
-): Promise<void> {
+): () => Promise<void> {
   async function openLink(url: string): Promise<void> {
     const link = parseVerseLink(url);
     if (!link) return;
     const { translationId } = reading.store.getState().position;
-    const verse = await library.findVerse(link.ref, [translationId]);
+    const verse = await library.findVerse(link.ref, translationId);
     if (!verse) return showToast(t('feed.linkInvalid'));
     await reading.jumpToVerse(verse, link.origin);
     if (verse.translationId !== translationId) {
@@ -28,5 +28,5 @@ export async function watchVerseLinks(
   }
 
   links.subscribe(openLink);
-  await openLink((await links.getInitialUrl()) ?? '');
+  return async () => openLink((await links.getInitialUrl()) ?? '');
 }

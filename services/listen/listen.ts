@@ -22,6 +22,7 @@ interface ListenDependencies {
   deviceStore: DeviceStore;
   speech: SpeechEngine;
   playback: BackgroundPlayback;
+  hasAccess(): boolean;
 }
 
 interface ListenState {
@@ -37,7 +38,7 @@ const DEADLINE_CHECK_INTERVAL_MS = 500;
 
 /** Reads aloud from the verse on screen. The voice and the feed follow each other. */
 export function createListen(dependencies: ListenDependencies) {
-  const { reading, readingLog, deviceStore, speech, playback } = dependencies;
+  const { reading, readingLog, deviceStore, speech, playback, hasAccess } = dependencies;
   const store = createStore<ListenState>(() => ({
     status: 'stopped',
     isVoiceMissing: false,
@@ -52,7 +53,8 @@ export function createListen(dependencies: ListenDependencies) {
   });
   const session = createMediaSession(playback, {
     onTick: checkDeadlines,
-    onRemotePlay: play,
+    // On iOS the lock-screen controls remain after the plan has ended.
+    onRemotePlay: () => (hasAccess() ? play() : session.pause()),
     onRemotePause: pauseSpeech,
   });
   let deadlineInterval: ReturnType<typeof setInterval> | undefined;

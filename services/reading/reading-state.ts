@@ -38,15 +38,15 @@ export function loadNearbyVerses(bible: Bible, index: number): Promise<Verse[]> 
 }
 
 /** Whether enough verses are loaded on both sides of `index`. */
-export function hasLoadedMargin(view: LoadedVerses, index: number): boolean {
+export function hasLoadedMargin(loaded: LoadedVerses, index: number): boolean {
   const firstIndex = Math.max(index - RELOAD_MARGIN, 0);
-  const lastIndex = Math.min(index + RELOAD_MARGIN, view.bible.verseCount - 1);
-  return Boolean(findNearbyVerse(view, firstIndex) && findNearbyVerse(view, lastIndex));
+  const lastIndex = Math.min(index + RELOAD_MARGIN, loaded.bible.verseCount - 1);
+  return Boolean(findNearbyVerse(loaded, firstIndex) && findNearbyVerse(loaded, lastIndex));
 }
 
-export async function loadVerseView(library: Library, verse: Verse): Promise<LoadedVerses> {
-  const bible = await library.getBible(verse.translationId);
-  return { bible, verse, nearbyVerses: await loadNearbyVerses(bible, verse.index) };
+/** Has no neighbours yet, so that showing `verse` waits for no further query. */
+export async function prepareVerse(library: Library, verse: Verse): Promise<LoadedVerses> {
+  return { bible: await library.getBible(verse.translationId), verse, nearbyVerses: [verse] };
 }
 
 /** Restores the reading state, and saves each later change of it. */
@@ -59,9 +59,9 @@ export async function loadReadingStore(
     position: { translationId, book: 1, chapter: 1, verse: 1, readAt: null },
     jump: null,
   };
-  const view = await loadVerseView(library, await library.resolveLocation(jump ?? position));
+  const loadedVerses = await prepareVerse(library, await library.resolveLocation(jump ?? position));
   const store = createStore<ReadingState>(() => ({
-    ...view,
+    ...loadedVerses,
     position,
     jumpOrigin: jump?.origin ?? null,
     navigationCount: 0,

@@ -8,7 +8,7 @@ import {
   hasLoadedMargin,
   type LoadedVerses,
   loadNearbyVerses,
-  loadVerseView,
+  prepareVerse,
   type ReadingState,
   type ReadingStore,
 } from './reading-state';
@@ -26,9 +26,14 @@ export function createReading(library: Library, store: ReadingStore) {
   /** The target of a step that ran ahead of the loaded verses. */
   let pendingIndex: number | undefined;
 
-  function showView(view: LoadedVerses, changes: Partial<ReadingState>): void {
+  function showVerse(loaded: LoadedVerses, changes: Partial<ReadingState>): void {
     pendingIndex = undefined;
-    store.setState({ ...view, ...changes, navigationCount: store.getState().navigationCount + 1 });
+    store.setState({
+      ...loaded,
+      ...changes,
+      navigationCount: store.getState().navigationCount + 1,
+    });
+    void mutex.runExclusive(reloadNearbyVerses);
   }
 
   function applyStep(index: number): void {
@@ -47,6 +52,8 @@ export function createReading(library: Library, store: ReadingStore) {
     if (pendingIndex !== undefined) applyStep(pendingIndex);
   }
 
+  void mutex.runExclusive(reloadNearbyVerses);
+
   return {
     store,
 
@@ -60,26 +67,31 @@ export function createReading(library: Library, store: ReadingStore) {
     /** Makes `location` the reading position, and ends any jump. */
     goToLocation: (location: VerseLocation) =>
       mutex.runExclusive(async () => {
-        const view = await loadVerseView(library, await library.resolveLocation(location));
-        showView(view, { position: stampPosition(view.verse), jumpOrigin: null });
+        const loaded = await prepareVerse(library, await library.resolveLocation(location));
+        showVerse(loaded, { position: stampPosition(loaded.verse), jumpOrigin: null });
       }),
 
     /** Shows `verse` without moving the reading position. */
     jumpToVerse: (verse: Verse, jumpOrigin: JumpOrigin) =>
       mutex.runExclusive(async () => {
-        const view = await loadVerseView(library, verse);
-        showView(view, { jumpOrigin, jumpCount: store.getState().jumpCount + 1 });
+        const loaded = await prepareVerse(library, verse);
+        showVerse(loaded, { jumpOrigin, jumpCount: store.getState().jumpCount + 1 });
       }),
 
     returnFromJump: () =>
       mutex.runExclusive(async () => {
         const verse = await library.resolveLocation(store.getState().position);
-        showView(await loadVerseView(library, verse), { jumpOrigin: null });
+        showVerse(await prepareVerse(library, verse), { jumpOrigin: null });
       }),
 
     /** Makes the verse on screen the newest reading position, and ends any jump. */
     keepCurrentVerse(): void {
       store.setState({ position: stampPosition(store.getState().verse), jumpOrigin: null });
+    },
+
+    /** Marks the position as not read on this device, so that it is not pushed to an account. */
+    clearReadAt(): void {
+      store.setState(({ position }) => ({ position: { ...position, readAt: null } }));
     },
 
     /**
@@ -88,9 +100,9 @@ export function createReading(library: Library, store: ReadingStore) {
      */
     applySyncedPosition: (location: VerseLocation, canApply: () => boolean) =>
       mutex.runExclusive(async () => {
-        const view = await loadVerseView(library, await library.resolveLocation(location));
+        const loaded = await prepareVerse(library, await library.resolveLocation(location));
         if (!canApply()) return false;
-        showView(view, { position: { ...pickLocation(view.verse), readAt: null } });
+        showVerse(loaded, { position: { ...pickLocation(loaded.verse), readAt: null } });
         return true;
       }),
 
@@ -101,14 +113,17 @@ export function createReading(library: Library, store: ReadingStore) {
     switchTranslation: (translationId: TranslationId, { isReading }: { isReading: boolean }) =>
       mutex.runExclusive(async () => {
         const { verse, position, jumpOrigin } = store.getState();
-        const shown = await library.convertVerse(verse, translationId);
-        const kept = jumpOrigin
+        const convertedVerse = await library.convertVerse(verse, translationId);
+        const convertedPosition = jumpOrigin
           ? await library.convertVerse(await library.resolveLocation(position), translationId)
-          : shown;
+          : convertedVerse;
         const readAt = isReading && !jumpOrigin ? Date.now() : position.readAt;
-        const view = await loadVerseView(library, shown.verse);
-        showView(view, { position: { ...pickLocation(kept.verse), readAt }, jumpOrigin });
-        return shown;
+        const loaded = await prepareVerse(library, convertedVerse.verse);
+        showVerse(loaded, {
+          position: { ...pickLocation(convertedPosition.verse), readAt },
+          jumpOrigin,
+        });
+        return convertedVerse;
       }),
   };
 }

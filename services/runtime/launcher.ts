@@ -23,12 +23,15 @@ interface LaunchState {
 
 export type Launcher = ReturnType<typeof createLauncher>;
 
-// Keeps the widgets' queries out of the way of the first verse and the first swipes.
+// Runs the widgets' queries after those of the first verse.
 const WIDGET_DELAY_MS = 2000;
 
 /** Starts loading the runtime. The process has one launcher, even if Android recreates the activity. */
 export function createLauncher(device: DeviceServices) {
   const store = createStore<LaunchState>(() => ({ themePreference: 'system' }));
+  store.subscribe(({ themePreference }, previous) => {
+    if (themePreference !== previous.themePreference) device.setSystemTheme(themePreference);
+  });
   const language = initializeI18n();
   const deviceStatus = watchDeviceStatus();
   deviceStatus.subscribe(({ isOnline, isForeground }) => {
@@ -54,7 +57,7 @@ export function createLauncher(device: DeviceServices) {
     return runtime;
   }
 
-  async function launch(): Promise<void> {
+  async function launchRuntime(): Promise<void> {
     if (isStarted) return;
     isStarted = true;
     try {
@@ -67,6 +70,6 @@ export function createLauncher(device: DeviceServices) {
     }
   }
 
-  void launch();
-  return { store, retryLaunch: launch };
+  void launchRuntime();
+  return { store, retryLaunch: launchRuntime };
 }

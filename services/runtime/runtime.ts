@@ -61,8 +61,9 @@ export async function createRuntime({
   ]);
 
   const reading = createReading(library, readingStore);
-  await watchVerseLinks(device.links, library, reading);
-  const feed = createFeedController(reading);
+  const openInitialLink = watchVerseLinks(device.links, library, reading);
+  await openInitialLink();
+  const feed = createFeedController(reading, deviceStatus);
   const positionSync = createPositionSync({
     reading,
     deviceStore,
@@ -75,7 +76,8 @@ export async function createRuntime({
     startAccountSync(scope, { session, access, deviceStatus }),
   ]);
   const { speech, playback } = device;
-  const listen = createListen({ reading, readingLog, deviceStore, speech, playback });
+  const hasAccess = () => access.store.getState().isActive;
+  const listen = createListen({ reading, readingLog, deviceStore, speech, playback, hasAccess });
   access.store.subscribe(({ isActive }) => {
     if (!isActive) listen.stop();
   });
@@ -102,6 +104,7 @@ export async function createRuntime({
     access,
     positionSync,
     runSync,
+    openInitialLink,
     listen,
     queryClient,
     study,

@@ -1,21 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import type { Ref } from '@/lib/bible/ref';
-import type { TranslationId } from '@/lib/bible/translations';
+import type { VerseLocation } from '@/lib/bible/verse';
 import type { ReaderDatabase } from '@/services/database/reader-database';
 
-export interface SavedVerse {
+/** Found by `ref` in any translation. The location is where it was saved: verses can share a ref. */
+export interface SavedVerse extends VerseLocation {
   ref: Ref;
-  /** The translation it was saved in, which shows it when the current one lacks the verse. */
-  translationId: TranslationId;
   createdAt: number;
 }
-
-export type SavedVerses = Awaited<ReturnType<typeof loadSavedVerses>>;
 
 export async function loadSavedVerses(database: ReaderDatabase) {
   const rows = await database.readTable<SavedVerse>(
     'saved_verse',
-    "json_object('ref', ref, 'translationId', translation_id, 'createdAt', created_at)"
+    `json_object('ref', ref, 'translationId', translation_id,
+      'book', book, 'chapter', chapter, 'verse', verse, 'createdAt', created_at)`
   );
   const store = createStore<{ byRef: ReadonlyMap<Ref, SavedVerse> }>(() => ({
     byRef: new Map(rows.map((row) => [row.ref, row])),
@@ -28,8 +26,9 @@ export async function loadSavedVerses(database: ReaderDatabase) {
       store.setState(({ byRef }) => ({ byRef: new Map(byRef).set(saved.ref, saved) }));
       database.queueWrite(
         `saved_verse/${saved.ref}`,
-        'REPLACE INTO saved_verse (ref, translation_id, created_at) VALUES (?, ?, ?)',
-        [saved.ref, saved.translationId, saved.createdAt]
+        `REPLACE INTO saved_verse (ref, translation_id, book, chapter, verse, created_at)
+         VALUES (?, ?, ?, ?, ?, ?)`,
+        [saved.ref, saved.translationId, saved.book, saved.chapter, saved.verse, saved.createdAt]
       );
     },
 

@@ -59,8 +59,13 @@ export async function loadSession({
     accountStore: await loadAccountStore(storage, null),
   };
   const store = createStore<SessionState>(() => ({ scope: guestScope, expiredEmail: null }));
+  // Reused at the next sign-in, because memory is ahead of storage while a write is failing.
+  const accountStores = new Map<string, AccountStore>();
 
   async function createScope(account: Account, initialToken: string | null): Promise<AccountScope> {
+    const accountStore =
+      accountStores.get(account.id) ?? (await loadAccountStore(storage, account.id));
+    accountStores.set(account.id, accountStore);
     let token = initialToken;
     const credentials: Credentials = {
       async getToken() {
@@ -79,7 +84,7 @@ export async function loadSession({
       credentials,
       client: createApiClient(connection, credentials),
       queryClient: createQueryClient(),
-      accountStore: await loadAccountStore(storage, account.id),
+      accountStore,
     };
   }
 
@@ -90,7 +95,7 @@ export async function loadSession({
     storage.writeQueue.enqueue('token', tokenStore.deleteToken);
   }
 
-  /** Unlike an expired token, leaving on purpose also gives up the account's plan. */
+  /** Unlike an expired token, a sign-out or deletion also removes the account's known plan. */
   function leaveAccount(): void {
     deviceStore.setState({ serverPlan: null });
     endSession(null);
@@ -108,7 +113,8 @@ export async function loadSession({
     async signIn({ token, user }: SignInResult): Promise<void> {
       const scope = await createScope(user, token);
       // Amens said while signed out go to the account that signs in next.
-      const { pendingAmens } = guestScope.accountStore.getState();
+      const guestIntents = Object.entries(guestScope.accountStore.getState().pendingAmens);
+      const pendingAmens = Object.fromEntries(guestIntents.filter(([, amen]) => amen));
       scope.accountStore.setState((state) => ({
         pendingAmens: { ...state.pendingAmens, ...pendingAmens },
       }));
@@ -138,7 +144,6 @@ export async function loadSession({
       await deleteAccount({ client });
       leaveAccount();
       accountStore.setState(DEFAULT_ACCOUNT_STATE);
-      deviceStore.setState({ positionSync: null });
     },
   };
 }

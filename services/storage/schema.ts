@@ -9,6 +9,7 @@ import {
   string,
   type,
 } from 'superstruct';
+import { TRANSLATION_IDS } from '@/lib/bible/translations';
 import { PLAN_STATUSES, PRODUCT_IDS } from '@/lib/plans/plan';
 import { SLEEP_TIMERS, TEXT_SIZES, THEME_PREFERENCES } from '@/lib/settings/preferences';
 
@@ -49,6 +50,15 @@ export const deviceStateSchema = type({
       /** The server's timestamp of the last position pushed or applied here. */
       serverUpdatedAt: nullable(string()),
       syncedAt: nullable(number()),
+      /** A position from another device that arrived during reading, until the reader answers. */
+      offer: nullable(
+        type({
+          translationId: enums(TRANSLATION_IDS),
+          book: number(),
+          chapter: number(),
+          verse: number(),
+        })
+      ),
     })
   ),
 });
@@ -72,7 +82,7 @@ export const accountStateSchema = type({
   drafts: record(string(), type({ id: string(), body: string(), nameShown: string() })),
   /** By ref, the last intent that the server has not confirmed. */
   pendingAmens: record(string(), boolean()),
-  /** Refs whose flame is lit while counts are unavailable. */
+  /** Refs known to have the reader's Amen, for when counts are unavailable. */
   confirmedAmens: array(string()),
 });
 

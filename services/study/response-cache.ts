@@ -35,6 +35,10 @@ export function createResponseCache(
       await applyMigrations(database, MIGRATIONS);
       return database;
     });
+    // A failure is not kept, so the next use tries again.
+    openedDatabase.catch(() => {
+      openedDatabase = undefined;
+    });
     return openedDatabase;
   }
 

@@ -1,7 +1,11 @@
 import type { Ref } from '@/lib/bible/ref';
 import { putAmen } from '@/services/api/generated';
 import { hasErrorCode } from '@/services/api/request-error';
-import { COUNTS_QUERY, type VerseCounts } from '@/services/community/verse-counts';
+import {
+  COUNTS_QUERY,
+  recordConfirmedAmens,
+  type VerseCounts,
+} from '@/services/community/verse-counts';
 import type { DeviceStatusStore } from '@/services/device/device-status';
 import type { SignedInScope } from '@/services/session/run-while-signed-in';
 import { showErrorToast } from '@/services/toast/toasts';
@@ -15,9 +19,7 @@ export function startAmenSync(
   async function sendAmen(ref: Ref, amen: boolean, signal: AbortSignal): Promise<void> {
     const { data } = await putAmen({ client, path: { ref }, body: { amen } });
     if (signal.aborted) return;
-    accountStore.setState(({ confirmedAmens }) => ({
-      confirmedAmens: [...confirmedAmens.filter((other) => other !== ref), ...(amen ? [ref] : [])],
-    }));
+    recordConfirmedAmens(accountStore, [{ ref, amen }]);
 
     // A counts response in flight may predate this Amen, so it is requested again.
     const wasFetching = queryClient.isFetching(COUNTS_QUERY) > 0;
@@ -31,8 +33,8 @@ export function startAmenSync(
   async function sendPendingAmens(signal: AbortSignal): Promise<void> {
     for (const [ref, amen] of Object.entries(accountStore.getState().pendingAmens)) {
       await sendAmen(ref, amen, signal).catch((error: unknown) => {
-        // These refusals are final, and retrying one would block the rest of the queue.
-        if (!hasErrorCode(error, 'banned', 'invalid_request')) throw error;
+        // This refusal is final, and retrying it would block the rest of the queue.
+        if (!hasErrorCode(error, 'invalid_request')) throw error;
         showErrorToast(error);
       });
       if (signal.aborted) return;

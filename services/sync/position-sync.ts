@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { isSameLocation, type VerseLocation } from '@/lib/bible/verse';
+import { isSameLocation, pickLocation, type VerseLocation } from '@/lib/bible/verse';
 import type { SyncedPosition } from '@/services/api/generated';
 import type { DeviceStatusStore } from '@/services/device/device-status';
 import type { Reading } from '@/services/reading/reading';
@@ -13,12 +13,10 @@ import type { RetryingTask } from './retrying-task';
 
 type SyncRecord = NonNullable<DeviceState['positionSync']>;
 
-/** A position from another device that waits for the reader's decision. */
+/** The account's position at a sign-in, while the reader chooses between it and this device's. */
 interface PositionConflict {
   accountId: string;
   location: VerseLocation;
-  /** `first_sign_in` is asked in a dialog, and `while_reading` is offered in a banner. */
-  cause: 'first_sign_in' | 'while_reading';
 }
 
 interface PositionSyncDependencies {
@@ -33,7 +31,7 @@ export type PositionSync = ReturnType<typeof createPositionSync>;
 const PUSH_DEBOUNCE_MS = 1500;
 
 function createSyncRecord(accountId: string): SyncRecord {
-  return { accountId, pushedReadAt: null, serverUpdatedAt: null, syncedAt: null };
+  return { accountId, pushedReadAt: null, serverUpdatedAt: null, syncedAt: null, offer: null };
 }
 
 /** The server decides which position is newest. This side never compares two clocks. */
@@ -50,21 +48,32 @@ export function createPositionSync({
     return record?.accountId === accountId ? record : undefined;
   }
 
-  /** Shows `remote` unless the reader has moved since `sent`. Resolves to whether it is shown. */
+  function updateSyncRecord(changes: Partial<SyncRecord>): void {
+    deviceStore.setState(({ positionSync }) => ({
+      positionSync: positionSync && { ...positionSync, ...changes },
+    }));
+  }
+
+  /** Shows `remote` unless the reader has moved since the request. Resolves to whether it is shown. */
   async function applyRemotePosition(
     remote: SyncedPosition,
-    sent: ReadingPosition,
+    positionAtRequest: ReadingPosition,
     signal: AbortSignal
   ): Promise<boolean> {
     if (isSameLocation(remote, reading.store.getState().position)) return true;
     return reading.applySyncedPosition(remote, () => {
       const { position, jumpOrigin } = reading.store.getState();
-      return position.readAt === sent.readAt && !jumpOrigin && !isSwiping() && !signal.aborted;
+      return (
+        position.readAt === positionAtRequest.readAt &&
+        !jumpOrigin &&
+        !isSwiping() &&
+        !signal.aborted
+      );
     });
   }
 
   /** Pulls before anything is pushed: a few trial swipes must not replace the account's position. */
-  async function reconcileFirstSignIn(
+  async function reconcileAfterSignIn(
     { accountId, client }: SignedInScope,
     signal: AbortSignal
   ): Promise<void> {
@@ -79,12 +88,12 @@ export function createPositionSync({
       deviceStore.setState({ positionSync: createSyncRecord(accountId) });
       store.setState({ conflict: null });
     } else if (!jumpOrigin) {
-      store.setState({ conflict: { accountId, location: remote, cause: 'first_sign_in' } });
+      store.setState({ conflict: { accountId, location: remote } });
     }
   }
 
   async function exchangePositions(
-    { accountId, client }: SignedInScope,
+    { client }: SignedInScope,
     record: SyncRecord,
     signal: AbortSignal
   ): Promise<void> {
@@ -100,25 +109,30 @@ export function createPositionSync({
       remote !== null &&
       remote.updatedAt !== record.serverUpdatedAt &&
       !isSameLocation(remote, position);
-    if (isFromOtherDevice) {
-      const isApplied = await applyRemotePosition(remote, position, signal);
-      if (signal.aborted) return;
-      store.setState({
-        conflict: isApplied ? null : { accountId, location: remote, cause: 'while_reading' },
-      });
-      if (!isApplied) return;
-    }
+    const isApplied = isFromOtherDevice && (await applyRemotePosition(remote, position, signal));
     if (signal.aborted) return;
+
+    if (isFromOtherDevice && !isApplied) {
+      updateSyncRecord({ offer: pickLocation(remote) });
+      return;
+    }
     const serverUpdatedAt = remote?.updatedAt ?? null;
-    deviceStore.setState({
-      positionSync: { accountId, pushedReadAt: readAt, serverUpdatedAt, syncedAt: Date.now() },
-    });
+    updateSyncRecord({ pushedReadAt: readAt, serverUpdatedAt, syncedAt: Date.now() });
+    if (isApplied) updateSyncRecord({ offer: null });
   }
 
   async function syncPosition(scope: SignedInScope, signal: AbortSignal): Promise<void> {
-    if (!findSyncRecord(scope.accountId)) await reconcileFirstSignIn(scope, signal);
+    if (!findSyncRecord(scope.accountId)) await reconcileAfterSignIn(scope, signal);
     const record = findSyncRecord(scope.accountId);
     if (record) await exchangePositions(scope, record, signal);
+  }
+
+  /** The next sign-in reconciles again, and receives none of the reading that this account has. */
+  function detachFromAccount(): void {
+    const { readAt } = reading.store.getState().position;
+    if (deviceStore.getState().positionSync?.pushedReadAt === readAt) reading.clearReadAt();
+    deviceStore.setState({ positionSync: null });
+    store.setState({ conflict: null });
   }
 
   function syncAfterReading(task: RetryingTask): () => void {
@@ -131,7 +145,7 @@ export function createPositionSync({
     });
     return () => {
       unsubscribe();
-      store.setState({ conflict: null });
+      detachFromAccount();
     };
   }
 
@@ -142,15 +156,15 @@ export function createPositionSync({
     start: (scope: SignedInScope) =>
       startNetworkTask(deviceStatus, (signal) => syncPosition(scope, signal), syncAfterReading),
 
-    /** The chosen position becomes the newest one. */
-    async resolveConflict(choice: 'remote' | 'local'): Promise<void> {
+    /** Answers a conflict or an offer. The chosen position becomes the newest one. */
+    async choosePosition(choice: 'remote' | 'local'): Promise<void> {
       const { conflict } = store.getState();
-      if (!conflict) return;
-      if (choice === 'remote') await reading.goToLocation(conflict.location);
+      const remoteLocation = conflict?.location ?? deviceStore.getState().positionSync?.offer;
+      if (!remoteLocation) return;
+      if (choice === 'remote') await reading.goToLocation(remoteLocation);
       else reading.keepCurrentVerse();
-      if (conflict.cause === 'first_sign_in') {
-        deviceStore.setState({ positionSync: createSyncRecord(conflict.accountId) });
-      }
+      if (conflict) deviceStore.setState({ positionSync: createSyncRecord(conflict.accountId) });
+      else updateSyncRecord({ offer: null });
       store.setState({ conflict: null });
     },
   };

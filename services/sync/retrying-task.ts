@@ -31,7 +31,7 @@ export function createRetryingTask(execute: () => Promise<void>): RetryingTask {
   }
 
   function scheduleRetry(): void {
-    // Jitter keeps phones from retrying in step after an outage.
+    // Jitter keeps phones from retrying simultaneously after an outage.
     schedule(retryDelayMs * (0.5 + Math.random()));
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }

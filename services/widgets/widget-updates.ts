@@ -23,7 +23,7 @@ async function loadWidgetVerse(
   translationId: TranslationId,
   ref: Ref
 ): Promise<WidgetVerse> {
-  const verse = await library.findVerse(ref, [translationId]);
+  const verse = await library.findVerse(ref, translationId);
   if (!verse) throw new Error(`No bundled translation has the daily ref ${ref}`);
   return {
     text: verse.text,

@@ -49,15 +49,23 @@ describe('convertVerse', () => {
 
 describe('findVerse', () => {
   it('falls back to a translation that has the verse', async () => {
-    expect(formatCitation(await library.findVerse('44.8.37', ['web']))).toBe('Acts 8:37 KJV');
+    expect(formatCitation(await library.findVerse('44.8.37', 'web'))).toBe('Acts 8:37 KJV');
   });
 
   it('finds a verse by any ref that it covers', async () => {
-    expect(formatCitation(await library.findVerse('18.40.3', ['rv1909']))).toBe('Job 39:30 RV1909');
+    expect(formatCitation(await library.findVerse('18.40.3', 'rv1909'))).toBe('Job 39:30 RV1909');
+  });
+
+  it('tells apart two verses that share a ref, by their origin', async (context) => {
+    requireTranslations(context, 'lsg1910');
+    const origin = await findVerse('Psaume 51:2', 'lsg1910');
+    expect(formatCitation(await library.findVerse(origin.ref, 'lsg1910', origin))).toBe(
+      'Psaume 51:2 LSG1910'
+    );
   });
 
   it('finds nothing for a ref that does not exist', async () => {
-    expect(await library.findVerse('43.99.1', ['kjv'])).toBeUndefined();
+    expect(await library.findVerse('43.99.1', 'kjv')).toBeUndefined();
   });
 });
 

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { ACTIVE_PLAN } from '@/dev/harness/phone-storage';
 import { createAccess } from '@/services/billing/access';
@@ -62,4 +62,34 @@ it('keeps a purchase that completed during an earlier refresh', async () => {
   answerRefresh({ purchase: null, isConfirmed: true });
   await refresh;
   expect(access.store.getState().isActive).toBe(true);
+});
+
+it('does not revive a confirmed lapse when the store later becomes unreachable', async () => {
+  const purchase = { plan: LAPSED_PLAN };
+  const current = vi
+    .fn()
+    .mockResolvedValueOnce({ purchase, isConfirmed: true })
+    .mockRejectedValue(new Error());
+  const access = createTestAccess(LAPSED_PLAN, { current });
+  await access.refreshStorePlan();
+  await access.refreshStorePlan();
+  expect(access.store.getState().isActive).toBe(false);
+});
+
+it("does not revive a confirmed lapse from the store's offline record", async () => {
+  const current = async () => ({ purchase: { plan: LAPSED_PLAN }, isConfirmed: false });
+  const access = createTestAccess({ ...LAPSED_PLAN, status: 'expired' }, { current });
+  await access.refreshStorePlan();
+  expect(access.store.getState().isActive).toBe(false);
+});
+
+it('keeps the proof of a purchase while the store is unreachable', async () => {
+  const purchase = { plan: ACTIVE_PLAN, proof: 'undelivered' };
+  const access = createTestAccess(null, {
+    purchase: async () => ({ outcome: 'purchased', purchase }),
+    current: () => Promise.reject(new Error()),
+  });
+  await access.purchaseProduct('yearly');
+  await access.refreshStorePlan();
+  expect(access.store.getState().purchase).toBe(purchase);
 });

@@ -7,7 +7,7 @@ it('loses no position, saved verse or read day to failed writes', async () => {
   const database = await runtime.device.databases.openReaderDatabase();
   await database.execAsync('PRAGMA query_only = ON');
   await runtime.goToVerse('Ruth 1:16');
-  runtime.savedVerses.addVerse({ ref: '8.1.16', translationId: 'kjv', createdAt: 1 });
+  runtime.savedVerses.addVerse({ ...runtime.getPosition(), ref: '8.1.16', createdAt: 1 });
   runtime.readingLog.recordVerseRead();
   await runtime.storage.writeQueue.flush();
   expect(reportFailure).toHaveBeenCalledOnce();

@@ -38,6 +38,7 @@ const scenarios = fc.record({
 async function playScenario({ start, bursts: burstList }, checkSwipe) {
   const runtime = await launchRuntime();
   await runtime.goToVerse(start);
+  await new Promise(setImmediate);
   const { feed } = runtime;
   let { slot, pageIndex, slotCount } = feed.store.getState().window;
   let lateEchoSlot;
@@ -124,6 +125,14 @@ describe('when the verse changes from outside the pager', () => {
     await reading.stepToIndex(1);
     await reading.stepToIndex(2);
     expect(feed.store.getState()).toMatchObject({ pagerKey: 1, window: { pageIndex: 2 } });
+  });
+
+  it('mounts no pager in the background, and one on returning', async () => {
+    const { feed, reading, deviceStatus } = await launchRuntime();
+    deviceStatus.setState({ isForeground: false });
+    for (let index = 1; index <= 200; index += 1) await reading.stepToIndex(index);
+    deviceStatus.setState({ isForeground: true });
+    expect(feed.store.getState()).toMatchObject({ pagerKey: 1, window: { pageIndex: 200 } });
   });
 
   it('waits for idle before it replaces a moving pager', async () => {

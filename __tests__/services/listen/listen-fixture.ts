@@ -74,7 +74,8 @@ export async function setUpListen({ ref = '1.1.1', hasBoundaries = true } = {}) 
   await services.reading.goToLocation({ translationId: 'kjv', ...parseRef(ref) });
   const speech = createFakeSpeech(hasBoundaries);
   const playback = createFakePlayback();
-  const listen = createListen({ ...services, speech, playback });
+  const hasAccess = vi.fn(() => true);
+  const listen = createListen({ ...services, speech, playback, hasAccess });
 
   async function advanceClock(durationMs) {
     await flushPromises();
@@ -89,6 +90,7 @@ export async function setUpListen({ ref = '1.1.1', hasBoundaries = true } = {}) 
   return {
     ...services,
     listen,
+    hasAccess,
     speech,
     playback,
     advanceClock,

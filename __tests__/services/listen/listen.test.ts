@@ -129,6 +129,17 @@ describe('the lock screen', () => {
     expect([getStatus(), speech.isSpeaking()]).toEqual(['playing', true]);
   });
 
+  test('does not resume the voice after the plan has ended', async () => {
+    const { playFor, playback, advanceClock, hasAccess, speech } = await setUpListen();
+    await playFor(TICK_MS);
+    playback.setPlaying(false);
+    await advanceClock(TICK_MS);
+    hasAccess.mockReturnValue(false);
+    playback.setPlaying(true);
+    await advanceClock(TICK_MS);
+    expect(speech.isSpeaking()).toBe(false);
+  });
+
   test('is updated once for each new chapter', async () => {
     const { playFor, playback } = await setUpListen({ ref: '1.1.31' });
     await playFor(MINUTE_MS);

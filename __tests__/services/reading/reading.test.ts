@@ -27,6 +27,7 @@ describe('the timestamp of the position', () => {
 describe('stepToIndex', () => {
   it('shows a loaded verse without waiting for a query', async () => {
     const runtime = await launchRuntime();
+    await runtime.reading.stepToIndex(1);
     void runtime.reading.stepToIndex(40);
     expect(runtime.getVerseLabel()).toBe('Genesis 2:10');
   });

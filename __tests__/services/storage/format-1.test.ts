@@ -12,12 +12,13 @@ const READER_DATABASE = `
   CREATE TABLE reading_position (id INTEGER PRIMARY KEY CHECK (id = 1), translation_id TEXT NOT NULL,
     book INTEGER NOT NULL, chapter INTEGER NOT NULL, verse INTEGER NOT NULL, read_at INTEGER, jump TEXT);
   CREATE TABLE saved_verse (ref TEXT PRIMARY KEY, translation_id TEXT NOT NULL,
+    book INTEGER NOT NULL, chapter INTEGER NOT NULL, verse INTEGER NOT NULL,
     created_at INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE read_day (date TEXT PRIMARY KEY, verses_read INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE pace_change (id INTEGER PRIMARY KEY, date TEXT NOT NULL, pace INTEGER NOT NULL);
   INSERT INTO reading_position VALUES (1, 'kjv', 45, 5, 1, 1799000000000,
     '{"translationId":"kjv","book":43,"chapter":3,"verse":16,"origin":"widget"}');
-  INSERT INTO saved_verse VALUES ('43.11.35', 'kjv', 1799000000000);
+  INSERT INTO saved_verse VALUES ('43.11.35', 'kjv', 43, 11, 35, 1799000000000);
   INSERT INTO read_day VALUES ('2027-01-04', 12);
   INSERT INTO pace_change VALUES (1, '2027-01-04', 5);
   PRAGMA user_version = 1`;
@@ -49,6 +50,7 @@ const DEVICE_FIELDS = {
     pushedReadAt: 1,
     serverUpdatedAt: '2027-01-04T00:00:00.000Z',
     syncedAt: 2,
+    offer: { translationId: 'kjv', book: 19, chapter: 23, verse: 4 },
   },
 };
 const ACCOUNT_FIELDS = {
