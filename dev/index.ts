@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
 import { createApp } from '@/app/create-app';
-import { expoAudioPlayback } from '@/services/listen/expo-audio-playback';
 import { createLocalBilling } from './billing/local-billing';
 import { BrowserPager } from './browser/BrowserPager';
+import { browserPlayback } from './browser/background-playback';
 import { browserDatabaseOpener } from './browser/database-opener';
 import { readDevSetting } from './browser/dev-settings';
 import { browserLinkSource } from './browser/link-source';
@@ -26,7 +26,7 @@ registerRootComponent(
     links: browserLinkSource,
     billing: createLocalBilling(),
     speech: browserSpeechEngine,
-    playback: expoAudioPlayback,
+    playback: browserPlayback,
     widgets: browserWidgetPublisher,
     crashReporter: { reportError: (error, source) => console.error(`[${source}]`, error) },
     focusScreenReader,

@@ -13,7 +13,7 @@ const BASE_ENVIRONMENT = {
 };
 
 /** The process inherits no server setting from this one. `exit` resolves to its exit code. */
-export function spawnCommand([command, ...args], environment) {
+function spawnCommand([command, ...args], environment) {
   const child = spawn(command, args, {
     env: { ...BASE_ENVIRONMENT, ...environment },
   });

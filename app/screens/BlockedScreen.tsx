@@ -1,43 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { MemberGate } from '@/components/account/MemberGate';
-import { PagedList } from '@/components/community/PagedList';
-import { ListItemFrame } from '@/components/ui/ListItemFrame';
-import { RemovableRow } from '@/components/ui/RemovableRow';
+import { PeopleList } from '@/components/community/PeopleList';
 import { StackScreen } from '@/components/ui/Screen';
-import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useAccountScope } from '@/hooks/account/use-account-scope';
 import { usePagedQuery } from '@/hooks/community/use-paged-query';
 import { deleteBlock, listBlocks } from '@/services/api/generated';
-import { formatDate } from '@/services/language/format';
 
 function BlockList() {
-  const { t } = useTranslation();
-  const { client, queryClient } = useAccountScope();
+  const { client } = useAccountScope();
   const query = usePagedQuery(['blocks'], () => listBlocks({ client }));
   return (
-    <PagedList
+    <PeopleList
+      kind="blocks"
       query={query}
-      emptyState={
-        <StatusMessage
-          icon="people-outline"
-          title={t('blocks.emptyTitle')}
-          message={t('blocks.emptyMessage')}
-        />
-      }
-      getKey={(block) => block.id}
-      renderItem={({ id, nameShown, createdAt }) => (
-        <ListItemFrame>
-          <RemovableRow
-            key={id}
-            label={nameShown}
-            detail={formatDate(createdAt, 'long')}
-            removeLabel={t('blocks.unblock')}
-            onRemove={() =>
-              deleteBlock({ client, path: { id } }).then(() => queryClient.invalidateQueries())
-            }
-          />
-        </ListItemFrame>
-      )}
+      getDate={(block) => block.createdAt}
+      onRemove={(id) => deleteBlock({ client, path: { id } })}
     />
   );
 }

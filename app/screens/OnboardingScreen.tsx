@@ -20,8 +20,8 @@ import { useVerse } from '@/hooks/bible/use-verse';
 import { DEFAULT_PACE } from '@/lib/streak/pace';
 import { SCRIPTURE_FONT_SIZES } from '@/theme/typography';
 
-/** Psalm 119:105. */
-const PREVIEW_REF = '19.119.105';
+/** Matthew 5:14, which also shows whether the translation has red letter. */
+const PREVIEW_REF = '40.5.14';
 
 function VersePreview() {
   const [textSize] = useDeviceState('textSize');

@@ -26,6 +26,7 @@ export function VersePage({ verse, isCurrent }: { verse: Verse; isCurrent: boole
 
   return (
     <ScrollView
+      aria-hidden={!isCurrent}
       tabIndex={isCurrent ? 0 : -1}
       // Together these hand the drag to the pager once the text has scrolled to its end.
       nestedScrollEnabled
@@ -36,6 +37,7 @@ export function VersePage({ verse, isCurrent }: { verse: Verse; isCurrent: boole
     >
       <View
         ref={verseRef}
+        // Repeated here, because the native ScrollView ignores it.
         aria-hidden={!isCurrent}
         {...spokenProps}
         accessibilityActions={[

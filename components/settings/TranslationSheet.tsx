@@ -55,7 +55,11 @@ function TranslationOption({
 
 export function TranslationSheet({ isReading, onClose }: TranslationSheetProps) {
   const { t } = useTranslation();
-  const { translationIds } = useRuntime().library;
+  const { library, language } = useRuntime();
+  const getRank = (id: TranslationId) => (TRANSLATIONS[id].language === language ? 0 : 1);
+  const translationIds = [...library.translationIds].sort(
+    (left, right) => getRank(left) - getRank(right)
+  );
   return (
     <Sheet title={t('translations.title')} onClose={onClose}>
       <Column role="radiogroup" gap="sm">

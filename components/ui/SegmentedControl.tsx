@@ -53,7 +53,7 @@ const useStyles = defineStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   segment: {
     flexGrow: 1,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADII.control,
     borderColor: colors.line,

@@ -41,7 +41,7 @@ export interface BibleSource extends TextSource {
 
 export const BIBLE_SOURCES = bibles.translations as BibleSource[];
 
-export function convertToArchive({ id, file, contentSha256, source }: TextSource): Archive {
+function convertToArchive({ id, file, contentSha256, source }: TextSource): Archive {
   if (!('repo' in source)) return { id, file, contentSha256 };
   const git = { repo: source.repo, commit: source.commit, pathspec: [source.path] };
   return { id, file, contentSha256, git };

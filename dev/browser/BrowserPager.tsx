@@ -1,4 +1,4 @@
-import { type CSSProperties, useEffect, useImperativeHandle, useRef } from 'react';
+import { type CSSProperties, type UIEvent, useEffect, useImperativeHandle, useRef } from 'react';
 import type { PagerHandle, PagerProps } from '@/services/feed/pager';
 import { DURATIONS_MS } from '@/theme/tokens';
 import { listenForPagerInput } from './pager-input';
@@ -9,7 +9,7 @@ const VIEWPORT_STYLE: CSSProperties = {
   flex: 1,
   minHeight: 0,
   position: 'relative',
-  overflow: 'clip',
+  overflow: 'hidden',
 };
 const LAYER_STYLE: CSSProperties = {
   position: 'absolute',
@@ -17,6 +17,11 @@ const LAYER_STYLE: CSSProperties = {
   height: '100%',
   display: 'flex',
 };
+
+/** Only the track moves. A browser also scrolls the viewport, as when it finds text in a page. */
+function resetScroll({ currentTarget }: UIEvent): void {
+  currentTarget.scrollTop = 0;
+}
 
 function formatTransform(slot: number, dragPx = 0): string {
   return `translateY(calc(${-100 * slot}% - ${dragPx}px))`;
@@ -99,7 +104,7 @@ export function BrowserPager({
     content: renderSlot(slot),
   }));
   return (
-    <div ref={viewportRef} data-testid="pager" style={VIEWPORT_STYLE}>
+    <div ref={viewportRef} data-testid="pager" style={VIEWPORT_STYLE} onScroll={resetScroll}>
       <div ref={trackRef} style={{ ...LAYER_STYLE, transform: formatTransform(initialSlot) }}>
         {slots
           .filter(({ content }) => content)

@@ -139,7 +139,7 @@ async function tourTabs(phone, inspectScreen) {
 
   const settingScreens = [
     ['account', strings.account.title, strings.account.addPasskey],
-    ['blocked', strings.blocks.title, strings.blocks.unblock],
+    ['blocked', strings.blocks.title, strings.blocks.remove],
     ['moderation', strings.moderation.title, strings.moderation.actions.dismiss],
     ['help', strings.help.title, strings.help.manage],
     ['credits', strings.credits.title, strings.credits.scripture],

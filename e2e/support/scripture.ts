@@ -1,4 +1,4 @@
-export const DAY_RED = 'rgb(156, 28, 28)';
+const DAY_RED = 'rgb(156, 28, 28)';
 
 /** The characters of the current verse whose computed `property` includes `value`. */
 export function readStyledText(phone, property, value) {
