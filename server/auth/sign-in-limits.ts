@@ -2,12 +2,12 @@ import type { Database } from '@/server/database/database';
 import { consumeRateLimit, getIpSubject, refundRateLimit } from '@/server/rate-limit/rate-limit';
 
 // The IP limits are higher because a carrier or a church shares one address among many phones.
-export const CODES_BY_EMAIL = { name: 'codes_by_email', maxCount: 5, windowSeconds: 15 * 60 };
-export const CODES_BY_IP = { name: 'codes_by_ip', maxCount: 60, windowSeconds: 10 * 60 };
-export const GUESSES_BY_EMAIL = { name: 'guesses_by_email', maxCount: 10, windowSeconds: 60 * 60 };
-export const GUESSES_BY_IP = { name: 'guesses_by_ip', maxCount: 50, windowSeconds: 60 * 60 };
+const CODES_BY_EMAIL = { name: 'codes_by_email', maxCount: 5, windowSeconds: 15 * 60 };
+const CODES_BY_IP = { name: 'codes_by_ip', maxCount: 60, windowSeconds: 10 * 60 };
+const GUESSES_BY_EMAIL = { name: 'guesses_by_email', maxCount: 10, windowSeconds: 60 * 60 };
+const GUESSES_BY_IP = { name: 'guesses_by_ip', maxCount: 50, windowSeconds: 60 * 60 };
 // Under the hourly limit alone, a year of guessing at one address would have an 8% chance.
-export const DAILY_GUESSES_BY_EMAIL = {
+const DAILY_GUESSES_BY_EMAIL = {
   name: 'daily_guesses_by_email',
   maxCount: 20,
   windowSeconds: 24 * 60 * 60,

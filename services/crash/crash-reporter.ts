@@ -1,5 +1,5 @@
 /** Where an error was caught. */
-export type CrashSource = 'render' | 'launch' | 'write' | 'study_cache';
+type CrashSource = 'render' | 'launch' | 'write' | 'study_cache';
 
 export interface CrashReporter {
   /** An implementation must not send the error's message, which could quote user content. */

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface DeviceStatus {
+interface DeviceStatus {
   isOnline: boolean;
   isForeground: boolean;
 }

@@ -32,8 +32,6 @@ interface ListenState {
   sleepDeadline: number | null;
 }
 
-export type Listen = ReturnType<typeof createListen>;
-
 const DEADLINE_CHECK_INTERVAL_MS = 500;
 
 /** Reads aloud from the verse on screen. The voice and the feed follow each other. */

@@ -26,8 +26,6 @@ interface PositionSyncDependencies {
   isSwiping(): boolean;
 }
 
-export type PositionSync = ReturnType<typeof createPositionSync>;
-
 const PUSH_DEBOUNCE_MS = 1500;
 
 function createSyncRecord(accountId: string): SyncRecord {
