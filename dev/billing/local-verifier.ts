@@ -11,7 +11,12 @@ const storablePurchaseSchema = z.object({
 export const localVerifier: PurchaseVerifier = {
   async verifyProof(proof) {
     const purchase = decodeLocalProof(proof);
-    const isValid = purchase && storablePurchaseSchema.safeParse(purchase).success;
-    return isValid ? { outcome: 'verified', ...purchase } : { outcome: 'invalid' };
+    if (!purchase || !storablePurchaseSchema.safeParse(purchase).success)
+      return { outcome: 'invalid' };
+    // The local store is in the browser, so a renewal is known here only through its new proof.
+    const { status, expiresAt } = purchase.plan;
+    const hasLapsed = status !== 'grace' && Date.parse(expiresAt) <= Date.now();
+    const plan = { ...purchase.plan, status: hasLapsed ? 'expired' : status };
+    return { outcome: 'verified', ...purchase, plan };
   },
 };

@@ -27,8 +27,8 @@ export function hasAccess(plan: Plan | null, { now, isConfirmed }: AccessConditi
   if (!plan || plan.status === 'expired') return false;
   const expiresAt = Date.parse(plan.expiresAt);
   if (!isConfirmed) return now < expiresAt + UNCONFIRMED_ALLOWANCE_MS;
-  // The store's grace period starts at expiresAt, and the store decides when it ends.
-  return plan.status === 'grace' || now < expiresAt;
+  // The store decides when grace or a renewing plan ends, so a fast clock locks nobody out.
+  return plan.status === 'grace' || plan.willRenew || now < expiresAt;
 }
 
 export interface KnownPlan {

@@ -1,4 +1,3 @@
-import { hasAccess } from '@/lib/plans/plan';
 import type { DeviceStatusStore } from '@/services/device/device-status';
 import type { Access } from './access';
 
@@ -13,6 +12,7 @@ export async function watchStorePlan(
     if (isForeground) void access.refreshStorePlan();
   });
   const refresh = access.refreshStorePlan();
-  if (hasAccess(access.store.getState().plan, { now: Date.now(), isConfirmed: true })) return;
+  const { isActive, plan } = access.store.getState();
+  if (isActive && plan && Date.now() < Date.parse(plan.expiresAt)) return;
   await Promise.race([refresh, new Promise((resolve) => setTimeout(resolve, LAUNCH_TIMEOUT_MS))]);
 }

@@ -10,13 +10,19 @@ function createPlan(fields = {}, expiry = EXPIRY) {
 }
 
 describe('hasAccess', () => {
-  test.each([
-    ['a trial', { status: 'trial' }],
-    ['an active plan', { status: 'active' }],
-    ['a cancelled plan', { willRenew: false }],
-  ])('%s that the store confirms runs to its expiry', (_name, fields) => {
-    expect(hasAccess(createPlan(fields), { now: EXPIRY - 1, isConfirmed: true })).toBe(true);
-    expect(hasAccess(createPlan(fields), { now: EXPIRY, isConfirmed: true })).toBe(false);
+  test.each(['trial', 'active'])(
+    'a renewing %s plan that the store confirms ignores the clock',
+    (status) => {
+      expect(
+        hasAccess(createPlan({ status }), { now: EXPIRY + 52 * WEEK_MS, isConfirmed: true })
+      ).toBe(true);
+    }
+  );
+
+  test.each(['trial', 'active'])('a cancelled %s plan runs to its expiry', (status) => {
+    const plan = createPlan({ status, willRenew: false });
+    expect(hasAccess(plan, { now: EXPIRY - 1, isConfirmed: true })).toBe(true);
+    expect(hasAccess(plan, { now: EXPIRY, isConfirmed: true })).toBe(false);
   });
 
   test.each(['trial', 'active', 'grace'])(
@@ -44,8 +50,8 @@ describe('hasAccess', () => {
 });
 
 describe('selectEffectivePlan', () => {
-  const earlier = createPlan();
-  const later = createPlan({}, EXPIRY + WEEK_MS);
+  const earlier = createPlan({ willRenew: false });
+  const later = createPlan({ willRenew: false }, EXPIRY + WEEK_MS);
   const confirmPlans = (...plans) => plans.map((plan) => ({ plan, isConfirmed: true }));
 
   test('prefers the later expiry', () => {

@@ -49,13 +49,17 @@ describe('a proof', () => {
   test.each([
     ['trial', 7, true],
     ['active', 30, true],
-    ['active', -1, false],
     ['grace', -10, true],
     ['expired', 30, false],
   ])('of a %s plan with %i days left gives isActive: %s', async (status, daysLeft, isActive) => {
     const plan = createPlan(daysLeft, status);
     expect((await claimPlan(plan)).body).toEqual({ plan, isActive });
     expect(await getEntitlement()).toEqual({ plan, isActive });
+  });
+
+  test('of a lapsed plan is reported as expired', async () => {
+    const { body } = await claimPlan(createPlan(-1, 'active'));
+    expect(body).toMatchObject({ plan: { status: 'expired' }, isActive: false });
   });
 
   test.each([

@@ -4,7 +4,11 @@ import { ACTIVE_PLAN } from '@/dev/harness/phone-storage';
 import { createAccess } from '@/services/billing/access';
 import { DEFAULT_DEVICE_STATE } from '@/services/storage/schema';
 
-const LAPSED_PLAN = { ...ACTIVE_PLAN, expiresAt: new Date(Date.now() - 60_000).toISOString() };
+const LAPSED_PLAN = {
+  ...ACTIVE_PLAN,
+  expiresAt: new Date(Date.now() - 60_000).toISOString(),
+  willRenew: false,
+};
 
 function createTestAccess(storePlan, billing) {
   return createAccess(
