@@ -1,6 +1,8 @@
 import concurrently from 'concurrently';
 import { APP_PORT } from './ports';
 
+console.log(`Open http://localhost:${APP_PORT}. The first load takes a minute to bundle.`);
+
 const { commands, result } = concurrently(
   [
     {

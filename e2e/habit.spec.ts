@@ -3,13 +3,18 @@ import { expect, test } from './support/fixtures';
 import { recordSpeech } from './support/listen';
 import { openAtVerse } from './support/scripture';
 
+async function openWithTwoSaved(openPhone) {
+  const phone = await openPhone();
+  await phone.tapButton('Save');
+  await phone.swipe();
+  await phone.tapButton('Save');
+  await phone.openTab('Saved');
+  return phone;
+}
+
 test.describe('Saved', () => {
   test('a swipe deletes a verse, and Undo brings it back', async ({ openPhone }) => {
-    const phone = await openPhone();
-    await phone.tapButton('Save');
-    await phone.swipe();
-    await phone.tapButton('Save');
-    await phone.openTab('Saved');
+    const phone = await openWithTwoSaved(openPhone);
     const newestRow = phone.getButton(/^Genesis 1:2/);
     await newestRow.hover();
     const { y } = await newestRow.boundingBox();
@@ -18,6 +23,14 @@ test.describe('Saved', () => {
     await expect(phone.getButton(/^Genesis 1:1/)).toBeInViewport({ ratio: 1 });
     await phone.tapButton('Undo');
     await expect(newestRow).toBeInViewport({ ratio: 1 });
+  });
+
+  test('Undo brings back every verse of a quick series', async ({ openPhone }) => {
+    const phone = await openWithTwoSaved(openPhone);
+    await phone.tapButton('Remove Genesis 1:2');
+    await phone.tapButton('Remove Genesis 1:1');
+    await phone.tapButton('Undo');
+    await expect(phone.getButton(/^Genesis 1:/)).toHaveCount(2);
   });
 
   test('a verse removed by its named action stays removed after a restart', async ({

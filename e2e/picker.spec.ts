@@ -13,6 +13,15 @@ test('the picker lists only the verse numbers that the translation has', async (
   await phone.expectReference('Acts 8:38');
 });
 
+test('Back returns to the previous step', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.openPicker();
+  await phone.tapButton('Ruth');
+  await phone.tapButton('2');
+  await phone.tapButton('Back');
+  await expect(phone.getText('Choose a chapter')).toBeVisible();
+});
+
 test('a Catholic translation lists its books in its own order', async ({ openPhone }) => {
   requireTranslation('dra');
   const phone = await openPhone();

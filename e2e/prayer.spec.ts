@@ -22,6 +22,17 @@ test('a request shows under the name chosen for it', async ({ openPhone, backend
   await expect(getPost(phone, 'For my exam')).toHaveText(/A student.*Now/);
 });
 
+test('a new request is in view on a full wall', async ({ openPhone, backend }) => {
+  const member = await backend.signInMember();
+  for (let number = 1; number <= 12; number += 1) await createPrayer(member, `Request ${number}`);
+  const phone = await openWall(openPhone, member);
+  await expect(getPost(phone, 'Request 12')).toBeVisible();
+  await phone.getField(PRAYER_FIELD).fill('For my exam');
+  await phone.tapButton('Post');
+  await expect(getPost(phone, 'For my exam')).toContainText('Now');
+  await expect(getPost(phone, 'For my exam')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('"I prayed" counts once and reaches the poster live', async ({ openPhone, backend }) => {
   const poster = await backend.signInMember();
   await createPrayer(poster, 'For rain');

@@ -86,6 +86,14 @@ test('a post shows before the server answers', async ({ openAsMember }) => {
   await expect(getPost(phone, 'Shown at once')).toContainText('Sending');
 });
 
+test('a post that fails after its screen has closed says so', async ({ openAsMember }) => {
+  const phone = await openAsMember();
+  await phone.setApiBehavior('hanging');
+  await submitVoice(phone, 'Never delivered');
+  await phone.tapButton('Back');
+  await expect(phone.getText("Your post wasn't sent")).toBeVisible();
+});
+
 test('a retry after a lost response does not double the post', async ({ openAsMember }) => {
   const phone = await openAsMember();
   await phone.page.route('**/voices', (route) => route.fetch().then(() => route.abort()), {

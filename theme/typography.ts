@@ -9,6 +9,8 @@ export const FONTS = {
 } as const;
 
 export const SCRIPTURE_FONT_SIZES: Record<TextSize, number> = { S: 21, M: 26, L: 32, XL: 39 };
+/** Caps system text scaling of scripture. Above this, long words break across lines. */
+export const MAX_SCRIPTURE_FONT_SIZE = 44;
 export const SCRIPTURE_LEADING = 1.5;
 
 /** Caps system text scaling in bars, whose items share one row. */

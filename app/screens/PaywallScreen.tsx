@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BrandHeader } from '@/components/app/BrandHeader';
 import { PlanChooser } from '@/components/billing/PlanChooser';
 import { RestoreButton } from '@/components/billing/RestoreButton';
@@ -16,12 +16,29 @@ import { useAccountScope } from '@/hooks/account/use-account-scope';
 import { type ScreenProps, useAppNavigation } from '@/hooks/app/use-app-navigation';
 import { SPACING } from '@/theme/tokens';
 
+// On a shorter screen the features come last, so that Subscribe and Restore are in view.
+const TALL_WINDOW_HEIGHT = 740;
+
 const FEATURES = [
   { icon: 'book-outline', key: 'translations' },
   { icon: 'library-outline', key: 'study' },
   { icon: 'chatbubbles-outline', key: 'community' },
   { icon: 'headset-outline', key: 'habit' },
 ] as const;
+
+function FeatureList() {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md">
+      {FEATURES.map(({ icon, key }) => (
+        <Row key={key} gap="md">
+          <Icon name={icon} color="accent" />
+          <Text>{t(`paywall.features.${key}`)}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
 
 /** For a build without a store adapter, which admits only accounts with a plan on the server. */
 function StoreUnavailable() {
@@ -52,19 +69,14 @@ function StoreUnavailable() {
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { billing } = useRuntime().device;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height >= TALL_WINDOW_HEIGHT * fontScale;
   const { accountId } = useAccountScope();
   return (
     <ScreenFrame>
       <ScrollBody>
         <BrandHeader title={t('paywall.title')} message={t('paywall.message')} />
-        <Column gap="md">
-          {FEATURES.map(({ icon, key }) => (
-            <Row key={key} gap="md">
-              <Icon name={icon} color="accent" />
-              <Text>{t(`paywall.features.${key}`)}</Text>
-            </Row>
-          ))}
-        </Column>
+        {isTall && <FeatureList />}
         {billing ? <PlanChooser billing={billing} /> : <StoreUnavailable />}
         <Column>
           <RestoreButton variant="plain" />
@@ -99,6 +111,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             />
           </Row>
         </Column>
+        {!isTall && <FeatureList />}
       </ScrollBody>
     </ScreenFrame>
   );

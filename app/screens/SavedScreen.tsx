@@ -6,10 +6,12 @@ import { SavedRow } from '@/components/saved/SavedRow';
 import { ScrollBody, TabScreen } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { useUndoableRemoval } from '@/hooks/saved/use-undoable-removal';
 
 export function SavedScreen() {
   const { t } = useTranslation();
   const byRef = useStore(useRuntime().savedVerses.store, (state) => state.byRef);
+  const removeVerse = useUndoableRemoval();
   const newestFirst = [...byRef.values()].sort((left, right) => right.createdAt - left.createdAt);
   return (
     <TabScreen title={t('tabs.Saved')}>
@@ -26,7 +28,7 @@ export function SavedScreen() {
           <FlashList
             data={newestFirst}
             keyExtractor={(saved) => saved.ref}
-            renderItem={({ item }) => <SavedRow saved={item} />}
+            renderItem={({ item }) => <SavedRow saved={item} onRemove={removeVerse} />}
             // A newly saved verse must appear at the top, not above the viewport.
             maintainVisibleContentPosition={{ disabled: true }}
           />

@@ -15,7 +15,7 @@ export function TodayScreen() {
   const query = useVerse(selectDailyRef(today));
   const verse = query.data;
   return (
-    <TabScreen title={t('tabs.Today')}>
+    <TabScreen title={t('today.title')}>
       <ScrollBody>
         {verse ? (
           <ScriptureCard

@@ -27,7 +27,7 @@ export function PlanOption({ product, isSelected, onSelect }: PlanOptionProps) {
     >
       <Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} color="accent" />
       <Row fill spread wrap gap="xs">
-        <Column>
+        <Column style={styles.text}>
           <Text variant="strong">{t(`billing.products.${product.id}.name`)}</Text>
           <Text>{t(`billing.products.${product.id}.price`, { price: product.price })}</Text>
         </Column>
@@ -50,5 +50,6 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  text: { flexShrink: 1 },
   selected: { borderColor: colors.accent },
 }));

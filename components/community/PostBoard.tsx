@@ -51,7 +51,7 @@ export function PostBoard<Item extends Voice | Prayer>({
     const isPending = post === pendingPost;
     return (
       <PostRow post={post} isPending={isPending} onOpenMenu={() => setMenuPost(post)}>
-        {!isPending && renderPostActions?.(post)}
+        {renderPostActions?.(post)}
       </PostRow>
     );
   }
@@ -79,12 +79,16 @@ export function PostBoard<Item extends Voice | Prayer>({
         {bufferedCount > 0 && (
           <View style={styles.arrivals}>
             <Touchable onPress={showNewest}>
-              <Pill isFilled label={t(`posts.${type}.arrivals`, { total: bufferedCount })} />
+              <Pill
+                isFilled
+                icon="arrow-up"
+                label={t(`posts.${type}.arrivals`, { total: bufferedCount })}
+              />
             </Touchable>
           </View>
         )}
       </Column>
-      {feed.posts && !feed.isLive && (
+      {feed.posts && !feed.isLive && !composer.error && (
         <ConnectionNotice message={t(`posts.${type}.offline`)} onRefresh={feed.refreshPosts} />
       )}
       <Composer type={type} composer={composer} onSubmitted={showNewest} />
@@ -94,5 +98,5 @@ export function PostBoard<Item extends Voice | Prayer>({
 }
 
 const styles = StyleSheet.create({
-  arrivals: { position: 'absolute', top: 0, alignSelf: 'center' },
+  arrivals: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

@@ -23,7 +23,7 @@ export function PostRow({ post, isPending, onOpenMenu, children }: PostRowProps)
   const styles = useStyles();
   const [initial = ''] = post.nameShown;
   return (
-    <View testID="post" style={styles.row}>
+    <View testID="post" style={[styles.row, isPending && styles.pending]}>
       <View aria-hidden style={styles.avatar}>
         <Text variant="label" allowFontScaling={false}>
           {initial.toUpperCase()}
@@ -68,6 +68,7 @@ const useStyles = defineStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
+  pending: { pointerEvents: 'none' },
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,41 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppearanceControls } from '@/components/settings/AppearanceControls';
 import { TranslationSheet } from '@/components/settings/TranslationSheet';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 import { useReading } from '@/hooks/bible/use-reading';
-import { formatChapterLabel } from '@/lib/bible/ref';
 import { TRANSLATIONS } from '@/lib/bible/translations';
 import { SIZES, SPACING } from '@/theme/tokens';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
+import { ChapterButton } from './ChapterButton';
 import { VerseActionsSheet } from './VerseActionsSheet';
 
 export function FeedHeader() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { code, language } = useReading((state) => TRANSLATIONS[state.bible.translationId]);
-  const chapter = useReading((state) => formatChapterLabel(state.verse, language));
+  const code = useReading((state) => TRANSLATIONS[state.bible.translationId].code);
   const [openSheet, setOpenSheet] = useState<'translation' | 'appearance' | 'actions'>();
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
     <Row style={styles.header}>
-      <Touchable
-        aria-label={t('feed.choosePassage', { chapter })}
-        onPress={() => navigation.navigate('Picker')}
-        style={styles.chapter}
-      >
-        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-          {chapter}
-        </Text>
-        <Icon name="chevron-down" color="muted" size={SIZES.smallIcon} />
-      </Touchable>
+      <ChapterButton />
       <Touchable
         aria-label={t('feed.changeTranslation', { code })}
         onPress={() => setOpenSheet('translation')}
@@ -70,11 +55,4 @@ export function FeedHeader() {
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.header, paddingLeft: SPACING.xl, paddingRight: SPACING.sm },
-  chapter: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: SPACING.xs,
-  },
 });

@@ -10,6 +10,7 @@ import { defineStyles } from '@/contexts/ThemeContext';
 import { useReading } from '@/hooks/bible/use-reading';
 import { formatLocationLabel } from '@/lib/bible/verse';
 import { CONTENT_COLUMN, SIZES, SPACING } from '@/theme/tokens';
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 interface BannerProps {
   icon: IconName;
@@ -26,7 +27,7 @@ function Banner({ icon, label, onPress, onDismiss }: BannerProps) {
       <Row fill style={styles.banner}>
         <Touchable aria-label={label} onPress={onPress} style={styles.action}>
           <Icon name={icon} color="onAccent" size={SIZES.smallIcon} />
-          <Text variant="label" color="onAccent">
+          <Text variant="label" color="onAccent" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {label}
           </Text>
         </Touchable>

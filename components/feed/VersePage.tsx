@@ -73,6 +73,11 @@ export function VersePage({ verse, isCurrent }: { verse: Verse; isCurrent: boole
 
 const useStyles = defineStyles((colors) => ({
   page: { flexGrow: 1, justifyContent: 'center' },
-  verse: { ...CONTENT_COLUMN, gap: SPACING.lg, padding: SPACING.xxl },
+  verse: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: SPACING.sm,
+  },
   title: { fontFamily: FONTS.scriptureItalic, color: colors.muted },
 }));

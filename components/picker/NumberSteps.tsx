@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/ui/Layout';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -46,7 +46,8 @@ function StepLayout({ title, prompt, backLabel, onBack, children }: StepLayoutPr
   );
 }
 
-function VerseStep({
+/** Lists only the verse numbers that the translation has. */
+export function VerseStep({
   bible,
   currentAddress,
   onBack,
@@ -80,13 +81,13 @@ function VerseStep({
   );
 }
 
-/** The chapter and verse steps for one book, listing the numbers that the translation has. */
-export function NumberSteps({ book, ...props }: StepProps & { book: number }) {
-  const { t } = useTranslation();
-  const { bible, currentAddress, onBack } = props;
-  const [range, setRange] = useState<Chapter>();
-  if (range) return <VerseStep {...props} range={range} onBack={() => setRange(undefined)} />;
+interface ChapterStepProps extends Omit<StepProps, 'onSelect'> {
+  book: number;
+  onSelect(range: Chapter | undefined): void;
+}
 
+export function ChapterStep({ bible, book, currentAddress, onBack, onSelect }: ChapterStepProps) {
+  const { t } = useTranslation();
   const chapters = bible.chapters.filter((candidate) => candidate.book === book);
   return (
     <StepLayout
@@ -99,7 +100,7 @@ export function NumberSteps({ book, ...props }: StepProps & { book: number }) {
         options={chapters.map(({ chapter }) => chapter)}
         selectedOption={book === currentAddress.book ? currentAddress.chapter : undefined}
         formatOption={(chapter) => (chapter === 0 ? t('picker.prologue') : String(chapter))}
-        onSelect={(chapter) => setRange(bible.findChapter({ book, chapter }))}
+        onSelect={(chapter) => onSelect(bible.findChapter({ book, chapter }))}
       />
     </StepLayout>
   );

@@ -12,7 +12,6 @@ import { defineStyles } from '@/contexts/ThemeContext';
 import { useVerse } from '@/hooks/bible/use-verse';
 import { formatLocationLabel } from '@/lib/bible/verse';
 import type { SavedVerse } from '@/services/saved/saved-verses';
-import { showToast } from '@/services/toast/toasts';
 import { SIZES, SPACING } from '@/theme/tokens';
 import { SCRIPTURE_FONT_SIZES } from '@/theme/typography';
 
@@ -20,21 +19,23 @@ const LINE_COUNT = 2;
 // That of a row with its text, so that rows keep their height while their verses load.
 const ROW_HEIGHT = 120;
 
-export function SavedRow({ saved }: { saved: SavedVerse }) {
+export function SavedRow({
+  saved,
+  onRemove,
+}: {
+  saved: SavedVerse;
+  onRemove(saved: SavedVerse): void;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { reading, savedVerses } = useRuntime();
+  const { reading } = useRuntime();
   const { data: verse } = useVerse(saved.ref, saved);
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function removeVerse(): void {
     // The list recycles this row for another verse.
     swipeableRef.current?.reset();
-    savedVerses.removeVerse(saved.ref);
-    showToast(t('saved.removed'), {
-      label: t('common.undo'),
-      onPress: () => savedVerses.addVerse(saved),
-    });
+    onRemove(saved);
   }
 
   return (

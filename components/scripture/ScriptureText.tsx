@@ -2,7 +2,7 @@ import { Text, View } from 'react-native';
 import { defineStyles } from '@/contexts/ThemeContext';
 import type { Verse } from '@/lib/bible/verse';
 import { splitIntoLines, type TextRun } from '@/lib/bible/verse-lines';
-import { FONTS, SCRIPTURE_LEADING } from '@/theme/typography';
+import { FONTS, MAX_SCRIPTURE_FONT_SIZE, SCRIPTURE_LEADING } from '@/theme/typography';
 
 const SMALL_CAPS_SCALE = 0.8;
 const INDENT_EM = 0.85;
@@ -46,7 +46,12 @@ export function ScriptureText({
         const paddingLeft = Math.max(indentLevel - 1, 0) * INDENT_EM * fontSize;
         const metrics = { fontSize, lineHeight: fontSize * SCRIPTURE_LEADING, paddingLeft };
         return (
-          <Text key={start} numberOfLines={numberOfLines} style={[styles.line, metrics]}>
+          <Text
+            key={start}
+            numberOfLines={numberOfLines}
+            maxFontSizeMultiplier={MAX_SCRIPTURE_FONT_SIZE / fontSize}
+            style={[styles.line, metrics]}
+          >
             {runs.map(renderRun)}
           </Text>
         );

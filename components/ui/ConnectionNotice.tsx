@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { defineStyles } from '@/contexts/ThemeContext';
 import { SIZES, SPACING } from '@/theme/tokens';
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -19,7 +20,7 @@ export function ConnectionNotice({
     <Row role="status" gap="sm" style={useStyles().notice}>
       <Icon name="cloud-offline-outline" color="muted" size={SIZES.smallIcon} />
       <Column fill>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {message}
         </Text>
       </Column>

@@ -1,28 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/ThemeContext';
 import type { ColorName } from '@/theme/colors';
-import { RADII, SPACING } from '@/theme/tokens';
+import { RADII, SIZES, SPACING } from '@/theme/tokens';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface PillProps {
   label: string;
   color?: ColorName;
   isFilled?: boolean;
+  icon?: IconName;
 }
 
 /** A short tag. Inside a `Touchable` it is a chip. */
-export function Pill({ label, color = 'muted', isFilled }: PillProps) {
+export function Pill({ label, color = 'muted', isFilled, icon }: PillProps) {
   const colors = useColors();
   const outline = { borderColor: color === 'muted' ? colors.line : colors[color] };
   const fill = { borderColor: colors.accent, backgroundColor: colors.accent };
+  const contentColor = isFilled ? 'onAccent' : color;
   return (
     <View style={[styles.pill, isFilled ? fill : outline]}>
-      <Text
-        variant="label"
-        color={isFilled ? 'onAccent' : color}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      >
+      {icon && <Icon name={icon} color={contentColor} size={SIZES.smallIcon} />}
+      <Text variant="label" color={contentColor} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {label}
       </Text>
     </View>
@@ -31,6 +31,10 @@ export function Pill({ label, color = 'muted', isFilled }: PillProps) {
 
 const styles = StyleSheet.create({
   pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
     flexShrink: 1,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,

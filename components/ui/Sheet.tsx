@@ -1,5 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, use, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -30,19 +38,19 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const closeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(closeTimer.current), []);
+  const [isClosing, setIsClosing] = useState(false);
+  const notifyClosed = useEffectEvent(onClose);
 
-  /** The library skips its `onClose` if a resize interrupts it, which would leave the modal up. */
-  function scheduleClose(): void {
-    if (closeTimer.current === undefined)
-      closeTimer.current = setTimeout(onClose, ANIMATION.duration);
-  }
+  // The library skips its `onClose` if a resize interrupts it, which would leave the modal up.
+  useEffect(() => {
+    if (!isClosing) return;
+    sheetRef.current?.forceClose();
+    const timer = setTimeout(() => notifyClosed(), ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
 
   function closeSheet(): void {
-    if (!sheetRef.current) return;
-    sheetRef.current.forceClose();
-    scheduleClose();
+    setIsClosing(true);
   }
 
   return (
@@ -66,11 +74,17 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onAnimate={(_fromIndex, toIndex) => toIndex === -1 && scheduleClose()}
-          onClose={scheduleClose}
+          onAnimate={(_fromIndex, toIndex) => toIndex === -1 && closeSheet()}
+          onClose={closeSheet}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+            <View
+              style={[
+                styles.content,
+                isClosing && styles.closing,
+                { paddingBottom: insets.bottom + SPACING.xl },
+              ]}
+            >
               <Row spread>
                 <Text variant="title" role="heading">
                   {title}
@@ -94,5 +108,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN, gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  closing: { pointerEvents: 'none' },
   closeButton: { marginRight: -SPACING.sm },
 });

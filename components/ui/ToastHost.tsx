@@ -71,6 +71,7 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: SIZES.touchTarget / 2,
     backgroundColor: colors.text,
   },
-  message: { paddingVertical: SPACING.md },
+  // The message wraps before the action does.
+  message: { flexShrink: 100, paddingVertical: SPACING.md },
   nonInteractive: { pointerEvents: 'none' },
 }));

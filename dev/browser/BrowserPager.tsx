@@ -10,6 +10,7 @@ const VIEWPORT_STYLE: CSSProperties = {
   minHeight: 0,
   position: 'relative',
   overflow: 'hidden',
+  userSelect: 'none',
 };
 const LAYER_STYLE: CSSProperties = {
   position: 'absolute',

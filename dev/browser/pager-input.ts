@@ -29,6 +29,16 @@ function findScrollableText(viewport: HTMLElement, direction: Direction): Elemen
   return remainingPx > 1 ? scroller : undefined;
 }
 
+function scrollOrTurn(
+  viewport: HTMLElement,
+  { onTurn }: PagerInputHandlers,
+  direction: Direction
+): void {
+  const text = findScrollableText(viewport, direction);
+  if (text) text.scrollBy(0, direction * text.clientHeight * 0.8);
+  else onTurn(direction);
+}
+
 function isUncovered(viewport: HTMLElement): boolean {
   const { x, y, width, height } = viewport.getBoundingClientRect();
   return viewport.contains(document.elementFromPoint(x + width / 2, y + height / 2));
@@ -67,6 +77,22 @@ function listenForTouches(
   viewport.addEventListener('touchcancel', handleEnd, { signal });
 }
 
+/** A mouse drag turns the page as a swipe does. */
+function listenForMouseDrags(
+  viewport: HTMLElement,
+  handlers: PagerInputHandlers,
+  signal: AbortSignal
+): void {
+  function handlePress(press: MouseEvent): void {
+    function handleRelease({ clientY }: MouseEvent): void {
+      const distance = press.clientY - clientY;
+      if (Math.abs(distance) > SWIPE_PX) scrollOrTurn(viewport, handlers, Math.sign(distance));
+    }
+    addEventListener('mouseup', handleRelease, { signal, once: true });
+  }
+  viewport.addEventListener('mousedown', handlePress, { signal });
+}
+
 /** One wheel gesture, with its inertia, either scrolls the text or turns one page. */
 function listenForWheel(
   viewport: HTMLElement,
@@ -89,27 +115,26 @@ function listenForWheel(
 
 function listenForKeys(
   viewport: HTMLElement,
-  { onTurn }: PagerInputHandlers,
+  handlers: PagerInputHandlers,
   signal: AbortSignal
 ): void {
   function handleKey(event: KeyboardEvent): void {
     const direction = KEY_DIRECTIONS[event.key];
     if (!direction || !isUncovered(viewport)) return;
     event.preventDefault();
-    const text = findScrollableText(viewport, direction);
-    if (text) text.scrollBy(0, direction * text.clientHeight * 0.8);
-    else onTurn(direction);
+    scrollOrTurn(viewport, handlers, direction);
   }
   addEventListener('keydown', handleKey, { signal });
 }
 
-/** Turns touch, wheel and arrow keys into page turns. A long verse scrolls to its end first. */
+/** Turns drags, the wheel and arrow keys into page turns. A long verse scrolls to its end first. */
 export function listenForPagerInput(
   viewport: HTMLElement,
   handlers: PagerInputHandlers
 ): () => void {
   const controller = new AbortController();
   listenForTouches(viewport, handlers, controller.signal);
+  listenForMouseDrags(viewport, handlers, controller.signal);
   listenForWheel(viewport, handlers, controller.signal);
   listenForKeys(viewport, handlers, controller.signal);
   return () => controller.abort();

@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Wicklight</title>
+    <link rel="icon" href="/favicon.png" />
     <style>
       html, body, #root { height: 100%; }
       body { margin: 0; overflow: hidden; background: light-dark(#f6f0e4, #1a1410); }

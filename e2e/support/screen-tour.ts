@@ -47,6 +47,7 @@ async function tourFirstLaunch(phone, inspectScreen) {
 async function tourFeed(phone, inspectScreen) {
   const { strings, matchLabel } = phone;
   await phone.tapButton(strings.feed.save);
+  await inspectScreen('first-verse');
   await phone.openLink('/verse/43.14.6');
   await expect(phone.getButton(strings.feed.readOnFromHere)).toBeVisible();
   await phone.tapButton(strings.feed.save);
@@ -70,12 +71,30 @@ async function tourFeed(phone, inspectScreen) {
   }
   await phone.tapButton(strings.listen.stop);
   await phone.tapButton(matchLabel(strings.feed.backToPosition));
+}
 
+async function tourPicker(phone, inspectScreen) {
+  const { strings } = phone;
   await phone.openPicker();
   await inspectScreen('picker-books');
   await phone.tapButton('Job');
   await inspectScreen('picker-chapters');
-  await phone.tapButton(strings.common.back);
+  await phone.tapButton('19');
+  await expect(phone.getButton('25')).toBeVisible();
+  await inspectScreen('picker-verses');
+  await phone.tapButton(strings.picker.chapters);
+  await phone.tapButton(strings.picker.books);
+  await phone.getField(strings.picker.reference).fill('2 thess 3 8');
+  await expect(phone.getButton(/3:8/)).toBeVisible();
+  await inspectScreen('picker-search');
+  await phone.tapButton(/3:8/);
+  await inspectScreen('long-book-name');
+  await phone.openLink('/verse/66.22.21');
+  await expect(phone.getText('22:21')).toBeVisible();
+  await phone.swipe();
+  await phone.getButton(strings.feed.end.restart).click({ trial: true });
+  await inspectScreen('end');
+  await phone.tapButton(strings.feed.end.restart);
 }
 
 async function tourStudy(phone, inspectScreen) {
@@ -154,7 +173,7 @@ async function tourTabs(phone, inspectScreen) {
 
 /** Visits every screen and sheet as a new user would, calling `inspectScreen(name)` on each. */
 export async function tourScreens(phone, inspectScreen) {
-  for (const tour of [tourFirstLaunch, tourFeed, tourStudy, tourVoices, tourTabs]) {
+  for (const tour of [tourFirstLaunch, tourFeed, tourPicker, tourStudy, tourVoices, tourTabs]) {
     await tour(phone, inspectScreen);
   }
 }

@@ -1,10 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAccountScope } from '@/hooks/account/use-account-scope';
+import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 import type { Prayer, Voice } from '@/lib/community/posts';
 import { findTextProblem, normalizeUserText, TEXT_LIMITS } from '@/lib/text/user-text';
 import { hasErrorCode } from '@/services/api/request-error';
 import type { Draft } from '@/services/storage/schema';
+import { showToast } from '@/services/toast/toasts';
 import { useDraft } from './use-draft';
 import type { PostFeed } from './use-post-feed';
 
@@ -12,6 +15,8 @@ export type ComposerState = Omit<ReturnType<typeof useComposer>, 'pendingPost'>;
 
 /** The stored draft of a feed, and its delivery. The draft stays until the server confirms it. */
 export function useComposer<Item extends Voice | Prayer>({ source, overlay }: PostFeed<Item>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { deviceStore, runSync } = useRuntime();
   const { client } = useAccountScope();
   const { draft, editDraft, deleteDraft } = useDraft(source.draftKey);
@@ -33,6 +38,7 @@ export function useComposer<Item extends Voice | Prayer>({ source, overlay }: Po
       deleteDraft(post.id);
     },
     onError(error) {
+      if (!navigation.isFocused()) showToast(t('posts.notSent'));
       // The id belongs to a post that was delivered and then deleted.
       if (hasErrorCode(error, 'conflict')) editDraft({});
     },

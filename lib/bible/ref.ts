@@ -13,6 +13,7 @@ export interface VerseAddress {
 
 const REF_PATTERN = /^([1-9]\d?)\.(0|[1-9]\d{0,2})\.(0|[1-9]\d{0,2})$/;
 const SINGLE_PSALM_NAMES: Record<Language, string> = { en: 'Psalm', es: 'Salmo', fr: 'Psaume' };
+const PROLOGUE_NAMES: Record<Language, string> = { en: 'Prologue', es: 'Prólogo', fr: 'Prologue' };
 
 export function formatRef({ book, chapter, verse }: VerseAddress): Ref {
   return `${book}.${chapter}.${verse}`;
@@ -26,18 +27,25 @@ export function parseRef(ref: string): VerseAddress | undefined {
   return address.book <= BOOKS.length ? address : undefined;
 }
 
-/** Returns a label such as "Psalm 23". */
-export function formatChapterLabel(
-  { book, chapter }: Pick<VerseAddress, 'book' | 'chapter'>,
+type ChapterAddress = Pick<VerseAddress, 'book' | 'chapter'>;
+
+/** Returns the parts of a label such as "Psalm 23". Chapter 0 is a prologue. */
+export function splitChapterLabel(
+  { book, chapter }: ChapterAddress,
   language: Language
-): string {
+): [bookName: string, chapterName: string] {
   const bookName = book === PSALMS ? SINGLE_PSALM_NAMES[language] : getBook(book)[language];
-  return `${bookName} ${chapter}`;
+  return [bookName, chapter === 0 ? PROLOGUE_NAMES[language] : String(chapter)];
 }
 
-/** Returns a label such as "Psalm 23:1". */
+export function formatChapterLabel(address: ChapterAddress, language: Language): string {
+  return splitChapterLabel(address, language).join(' ');
+}
+
+/** Returns a label such as "Psalm 23:1" or "Sirach Prologue 1". */
 export function formatVerseLabel(address: VerseAddress, language: Language): string {
-  return `${formatChapterLabel(address, language)}:${address.verse}`;
+  const separator = address.chapter === 0 ? ' ' : ':';
+  return formatChapterLabel(address, language) + separator + address.verse;
 }
 
 /** Returns a label such as "John 3:1–21" or "Leviticus 5:14–6:7". Both ends are in one book. */

@@ -24,4 +24,8 @@ describe('formatVerseLabel', () => {
   ])('labels book %i in %s as %s', (book, language, expected) => {
     expect(formatVerseLabel({ book, chapter: 2, verse: 1 }, language)).toBe(expected);
   });
+
+  it('names chapter 0 as a prologue', () => {
+    expect(formatVerseLabel({ book: 70, chapter: 0, verse: 1 }, 'en')).toBe('Sirach Prologue 1');
+  });
 });
