@@ -42,7 +42,8 @@ test.describe('Saved', () => {
     await phone.tapButton('Remove Genesis 1:1');
     await expect(phone.getText('No saved verses yet')).toBeVisible();
     await phone.restartApp();
-    await expect(phone.getButton('Save')).toBeVisible();
+    await phone.openTab('Saved');
+    await expect(phone.getText('No saved verses yet')).toBeVisible();
   });
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { PagerHandle } from '@/services/feed/pager';
@@ -15,6 +15,8 @@ function MountedPager() {
   const { window, verses, command } = useStore(feed.store);
   const pagerRef = useRef<PagerHandle>(null);
   const [initialSlot] = useState(window.slot);
+  // The current page paints first, and its neighbours follow in a background render.
+  const hasNeighbors = useDeferredValue(verses.size > 1, false);
 
   useEffect(() => {
     if (command?.isAnimated) pagerRef.current?.setPage(command.slot);
@@ -25,6 +27,7 @@ function MountedPager() {
     const pageIndex = window.mountedPages.get(slot);
     const isCurrent = slot === window.slot;
     if (pageIndex === undefined) return null;
+    if (!hasNeighbors && !isCurrent && slot !== initialSlot) return null;
     if (pageIndex === window.pageCount - 1) return <EndPage isCurrent={isCurrent} />;
     const verse = verses.get(pageIndex);
     return verse ? <VersePage verse={verse} isCurrent={isCurrent} /> : null;

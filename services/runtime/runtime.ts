@@ -12,7 +12,7 @@ import { watchVerseLinks } from '@/services/links/verse-links';
 import { createListen } from '@/services/listen/listen';
 import { createReading } from '@/services/reading/reading';
 import { loadReadingStore } from '@/services/reading/reading-state';
-import { loadSavedVerses } from '@/services/saved/saved-verses';
+import { createSavedVerses } from '@/services/saved/saved-verses';
 import { runWhileSignedIn } from '@/services/session/run-while-signed-in';
 import { loadSession } from '@/services/session/session';
 import type { DeviceStore, Storage } from '@/services/storage/stored-state';
@@ -52,9 +52,8 @@ export async function createRuntime({
     await databases.openReaderDatabase(),
     storage.writeQueue
   );
-  const [readingStore, savedVerses, readingLog, session] = await Promise.all([
+  const [readingStore, readingLog, session] = await Promise.all([
     loadReadingStore(library, readerDatabase),
-    loadSavedVerses(readerDatabase),
     loadReadingLog(readerDatabase),
     loadSession({ connection: { apiUrl, language }, tokenStore, storage, deviceStore }),
     watchStorePlan(access, deviceStatus),
@@ -89,6 +88,10 @@ export async function createRuntime({
     responseCache: createResponseCache(databases.openCacheDatabase),
     crashReporter: device.crashReporter,
   });
+
+  // Launch does not wait for these, because there can be thousands.
+  const savedVerses = createSavedVerses(readerDatabase);
+  savedVerses.loadVerses().catch((error) => device.crashReporter.reportError(error, 'launch'));
 
   return {
     device,

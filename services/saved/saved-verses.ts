@@ -9,18 +9,27 @@ export interface SavedVerse extends VerseLocation {
   createdAt: number;
 }
 
-export async function loadSavedVerses(database: ReaderDatabase) {
-  const rows = await database.readTable<SavedVerse>(
-    'saved_verse',
-    `json_object('ref', ref, 'translationId', translation_id,
-      'book', book, 'chapter', chapter, 'verse', verse, 'createdAt', created_at)`
-  );
-  const store = createStore<{ byRef: ReadonlyMap<Ref, SavedVerse> }>(() => ({
-    byRef: new Map(rows.map((row) => [row.ref, row])),
-  }));
+interface SavedState {
+  byRef: ReadonlyMap<Ref, SavedVerse>;
+  isLoaded: boolean;
+}
+
+export function createSavedVerses(database: ReaderDatabase) {
+  const store = createStore<SavedState>(() => ({ byRef: new Map(), isLoaded: false }));
 
   return {
     store,
+
+    /** Keeps any verse that was saved while the query ran. */
+    async loadVerses(): Promise<void> {
+      const rows = await database.readTable<SavedVerse>(
+        'saved_verse',
+        `json_object('ref', ref, 'translationId', translation_id,
+          'book', book, 'chapter', chapter, 'verse', verse, 'createdAt', created_at)`
+      );
+      const entries = rows.map((row) => [row.ref, row] as const);
+      store.setState(({ byRef }) => ({ byRef: new Map([...entries, ...byRef]), isLoaded: true }));
+    },
 
     addVerse(saved: SavedVerse): void {
       store.setState(({ byRef }) => ({ byRef: new Map(byRef).set(saved.ref, saved) }));
