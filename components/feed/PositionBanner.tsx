@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { defineStyles } from '@/contexts/ThemeContext';
 import { useReading } from '@/hooks/bible/use-reading';
-import { formatLocationLabel } from '@/lib/bible/verse';
+import { formatLocationLabel, type VerseLocation } from '@/lib/bible/verse';
 import { CONTENT_COLUMN, SIZES, SPACING } from '@/theme/tokens';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
@@ -17,6 +17,10 @@ interface BannerProps {
   label: string;
   onPress(): void;
   onDismiss(): void;
+}
+
+function formatNonBreakingLabel(location: VerseLocation): string {
+  return formatLocationLabel(location).replaceAll(' ', '\u00a0');
 }
 
 function Banner({ icon, label, onPress, onDismiss }: BannerProps) {
@@ -54,7 +58,7 @@ export function PositionBanner() {
     return (
       <Banner
         icon="return-up-back"
-        label={t('feed.backToPosition', { reference: formatLocationLabel(returnPosition) })}
+        label={t('feed.backToPosition', { reference: formatNonBreakingLabel(returnPosition) })}
         onPress={reading.returnFromJump}
         onDismiss={reading.keepCurrentVerse}
       />
@@ -64,7 +68,7 @@ export function PositionBanner() {
   return (
     <Banner
       icon="phone-portrait-outline"
-      label={t('sync.offer', { reference: formatLocationLabel(offer) })}
+      label={t('sync.offer', { reference: formatNonBreakingLabel(offer) })}
       onPress={() => positionSync.choosePosition('remote')}
       onDismiss={() => positionSync.choosePosition('local')}
     />
