@@ -1,4 +1,5 @@
 import { type Selectable, sql } from 'kysely';
+import { applyTimeout } from '@/lib/async/timeout';
 import { type KnownPlan, type Plan, selectEffectivePlan } from '@/lib/plans/plan';
 import type { PurchaseProof } from '@/lib/plans/purchase-proof';
 import { type Bind, compileQuery } from '@/server/database/compiled-query';
@@ -6,7 +7,6 @@ import type { Database } from '@/server/database/database';
 import { addSecondsToNow, NOW } from '@/server/database/time';
 import { ApiError } from '@/server/http/api-error';
 import type { ServerContext } from '@/server/http/server-context';
-import { applyTimeout } from '@/server/timeout';
 import type { PurchaseVerifier, Verification } from './purchase-verifier';
 import type { EntitlementTables } from './tables';
 

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { applyTimeout } from '@/server/timeout';
+import { applyTimeout } from '@/lib/async/timeout';
 import type { Mailer } from './mailer';
 
 // Below the app's 10 s request timeout, so that the app can say why no code came.

@@ -1,3 +1,4 @@
+import { applyTimeout } from '@/lib/async/timeout';
 import type { DeviceStatusStore } from '@/services/device/device-status';
 import type { Access } from './access';
 
@@ -14,5 +15,6 @@ export async function watchStorePlan(
   const refresh = access.refreshStorePlan();
   const { isActive, plan } = access.store.getState();
   if (isActive && plan && Date.now() < Date.parse(plan.expiresAt)) return;
-  await Promise.race([refresh, new Promise((resolve) => setTimeout(resolve, LAUNCH_TIMEOUT_MS))]);
+  // After the timeout, launch continues with the last known plan.
+  await applyTimeout(refresh, LAUNCH_TIMEOUT_MS).catch(() => {});
 }

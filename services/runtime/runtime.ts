@@ -34,7 +34,7 @@ interface RuntimeDependencies {
 /** The app's services, which live as long as its process. */
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
 
-/** Waits only for the device's own storage, never for the network. */
+/** Never waits for the server. It waits briefly for the store if no known plan is current. */
 export async function createRuntime({
   device,
   language,
