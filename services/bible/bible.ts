@@ -1,3 +1,4 @@
+import { cacheResult } from '@/lib/async/cache-result';
 import { formatRef, parseRef, type Ref, type VerseAddress } from '@/lib/bible/ref';
 import type { TranslationId } from '@/lib/bible/translations';
 import type { Verse } from '@/lib/bible/verse';
@@ -23,7 +24,6 @@ const CHAPTER_JSON = `json_object('book', book, 'chapter', chapter,
 export async function openBible(translationId: TranslationId, database: SqlDatabase) {
   const chaptersSql = 'SELECT * FROM chapter ORDER BY first_verse_index';
   const chapters = await selectAsJson<Chapter>(database, CHAPTER_JSON, chaptersSql);
-  let renumberedVerses: Promise<RenumberedVerse[]> | undefined;
 
   function queryVerses(condition: string, parameters: SqlValue[]): Promise<Verse[]> {
     return selectVerses(database, translationId, condition, parameters);
@@ -64,14 +64,13 @@ export async function openBible(translationId: TranslationId, database: SqlDatab
   }
 
   /** Each verse that covers a ref under a different number. Loaded once: there are few. */
-  function listRenumberedVerses(): Promise<RenumberedVerse[]> {
-    renumberedVerses ??= selectAsJson(
+  const listRenumberedVerses = cacheResult(() =>
+    selectAsJson<RenumberedVerse>(
       database,
       "json_object('ref', ref, 'book', book, 'chapter', chapter, 'verse', verse)",
       'SELECT mapped_ref.ref, book, chapter, verse FROM mapped_ref JOIN verse USING (verse_index)'
-    );
-    return renumberedVerses;
-  }
+    )
+  );
 
   /** Returns the first verse after `index` whose ref has a book number up to `maxRefBook`. */
   async function findNextVerse(index: number, maxRefBook: number): Promise<Verse | undefined> {

@@ -1,3 +1,4 @@
+import { cacheResult } from '@/lib/async/cache-result';
 import { BOOKS } from '@/lib/bible/books';
 import { isKnownRef } from '@/lib/bible/canon';
 import type { Ref } from '@/lib/bible/ref';
@@ -14,18 +15,16 @@ const COMPLETE_TRANSLATION_IDS: readonly TranslationId[] = ['kjv', 'cpdv'];
 /** Opens the bundled translations on demand, and finds verses across them. */
 export function createLibrary(opener: DatabaseOpener, defaultTranslationId: TranslationId) {
   const translationIds = opener.bundledTranslationIds;
-  const bibles = new Map<TranslationId, Promise<Bible>>();
+  const bibleLoaders = new Map<TranslationId, () => Promise<Bible>>();
 
   function getBible(translationId: TranslationId): Promise<Bible> {
-    let bible = bibles.get(translationId);
-    if (!bible) {
-      bible = opener
-        .openBibleDatabase(translationId)
-        .then((database) => openBible(translationId, database));
-      bibles.set(translationId, bible);
-      bible.catch(() => bibles.delete(translationId));
-    }
-    return bible;
+    const loadBible =
+      bibleLoaders.get(translationId) ??
+      cacheResult(async () =>
+        openBible(translationId, await opener.openBibleDatabase(translationId))
+      );
+    bibleLoaders.set(translationId, loadBible);
+    return loadBible();
   }
 
   /**

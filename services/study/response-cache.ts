@@ -1,3 +1,4 @@
+import { cacheResult } from '@/lib/async/cache-result';
 import { applyMigrations } from '@/services/database/migrate';
 import type { SqlDatabase } from '@/services/database/sql-database';
 
@@ -28,19 +29,11 @@ export function createResponseCache(
   openDatabase: () => Promise<SqlDatabase>,
   maxByteCount = MAX_BYTE_COUNT
 ) {
-  let openedDatabase: Promise<SqlDatabase> | undefined;
-
-  function getDatabase(): Promise<SqlDatabase> {
-    openedDatabase ??= openDatabase().then(async (database) => {
-      await applyMigrations(database, MIGRATIONS);
-      return database;
-    });
-    // A failure is not kept, so the next use tries again.
-    openedDatabase.catch(() => {
-      openedDatabase = undefined;
-    });
-    return openedDatabase;
-  }
+  const getDatabase = cacheResult(async () => {
+    const database = await openDatabase();
+    await applyMigrations(database, MIGRATIONS);
+    return database;
+  });
 
   return {
     async readResponse(key: string): Promise<CachedResponse | null> {
