@@ -1,5 +1,5 @@
 import { onTestFinished, vi } from 'vitest';
-import { loadReadingServices } from '@/__tests__/support/reading-services';
+import { launchRuntime } from '@/__tests__/support/test-device';
 import { parseRef } from '@/lib/bible/ref';
 import { createListen } from '@/services/listen/listen';
 
@@ -70,7 +70,7 @@ export async function setUpListen({ ref = '1.1.1', hasBoundaries = true } = {}) 
     toFake: ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
   });
   onTestFinished(() => vi.useRealTimers());
-  const services = await loadReadingServices();
+  const services = await launchRuntime();
   await services.reading.goToLocation({ translationId: 'kjv', ...parseRef(ref) });
   const speech = createFakeSpeech(hasBoundaries);
   const playback = createFakePlayback();

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { loadReadingServices } from '@/__tests__/support/reading-services';
 import { requireTranslations } from '@/__tests__/support/sqlite';
+import { launchRuntime } from '@/__tests__/support/test-device';
 import { parseVerseLink } from '@/lib/bible/verse-link';
 import { selectDailyRef } from '@/lib/daily/daily-verse';
 import { formatLocalDate } from '@/lib/dates/local-date';
@@ -18,7 +18,8 @@ afterEach(() => {
 });
 
 async function setUpWidgets(publish = vi.fn(async () => {})) {
-  const services = await loadReadingServices();
+  const services = await launchRuntime();
+  await services.reading.switchTranslation('kjv', { isReading: false });
   startWidgetUpdates({ ...services, widgets: { publish } });
   async function listPublished() {
     await new Promise((resolve) => setImmediate(resolve));
